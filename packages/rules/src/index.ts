@@ -1,0 +1,2 @@
+export * from './time/calendar';
+export * from './time/zones';

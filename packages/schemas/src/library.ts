@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import {
+  idSchema,
+  instantSchema,
+  optionalTextSchema,
+  TEXT_LIMITS,
+  textSchema,
+  wholeNumberSchema,
+} from './primitives';
+
+export const isbn13Schema = z.string().regex(/^97[89]\d{10}$/, 'Not an ISBN-13');
+
+export const SIGNED_KINDS = ['hand', 'tipped_in', 'bookplate', 'printed'] as const;
+export const EDGE_KINDS = ['solid', 'stencilled', 'printed', 'gilded'] as const;
+
+export const editionSchema = z.object({
+  isbn: isbn13Schema.nullable().default(null),
+  /** Empty while a scanned ISBN waits for its look-up. */
+  title: optionalTextSchema(TEXT_LIMITS.title),
+  author: optionalTextSchema(TEXT_LIMITS.title).default(''),
+  seriesId: idSchema.nullable().default(null),
+  seriesIndex: z.number().min(0).max(100_000).nullable().default(null),
+  /** A catalog box's id, or the subscription's id for a private box. */
+  boxId: idSchema.nullable().default(null),
+  /** Kept here, so that the edition outlives its subscription. */
+  boxName: optionalTextSchema().default(''),
+});
+
+export const copySchema = z.object({
+  editionId: idSchema,
+  signed: z.boolean().default(false),
+  signedKind: z.enum(SIGNED_KINDS).nullable().default(null),
+  /** Null when not numbered; empty when numbered, with the number not recorded. */
+  numbered: optionalTextSchema(40).nullable().default(null),
+  sprayedEdges: z.boolean().default(false),
+  edgeKind: z.enum(EDGE_KINDS).nullable().default(null),
+  read: z.boolean().default(false),
+  shelfIds: z.array(idSchema).max(200).default([]),
+  /** Fractional, so that a move between two neighbours is one edit. Null until first moved. */
+  shelfOrder: z.number().nullable().default(null),
+  display: z.enum(['spine', 'edges']).default('spine'),
+  acquiredVia: z.enum(['box', 'preorder', 'other']).default('other'),
+  addedAt: instantSchema.nullable().default(null),
+});
+
+export const shelfSchema = z.object({ name: textSchema() });
+
+export const seriesSchema = z.object({
+  name: textSchema(),
+  total: wholeNumberSchema(1, 10_000).nullable().default(null),
+});
