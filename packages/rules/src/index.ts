@@ -1,2 +1,3 @@
+export * from './library';
 export * from './time/calendar';
 export * from './time/zones';

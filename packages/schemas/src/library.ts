@@ -12,6 +12,7 @@ export const isbn13Schema = z.string().regex(/^97[89]\d{10}$/, 'Not an ISBN-13')
 
 export const SIGNED_KINDS = ['hand', 'tipped_in', 'bookplate', 'printed'] as const;
 export const EDGE_KINDS = ['solid', 'stencilled', 'printed', 'gilded'] as const;
+export const IMPORT_SOURCES = ['goodreads', 'storygraph', 'csv'] as const;
 
 export const editionSchema = z.object({
   isbn: isbn13Schema.nullable().default(null),
@@ -41,6 +42,18 @@ export const copySchema = z.object({
   display: z.enum(['spine', 'edges']).default('spine'),
   acquiredVia: z.enum(['box', 'preorder', 'other']).default('other'),
   addedAt: instantSchema.nullable().default(null),
+  /** False for an imported row that neither the file nor the user has marked as owned. */
+  owned: z.boolean().default(true),
+  imported: z
+    .object({
+      /** Shared by the rows of one import, so that it can be undone. */
+      batchId: idSchema,
+      source: z.enum(IMPORT_SOURCES),
+      /** The tracker's own word, such as `to-read`. */
+      status: optionalTextSchema(),
+    })
+    .nullable()
+    .default(null),
 });
 
 export const shelfSchema = z.object({ name: textSchema() });

@@ -1,0 +1,36 @@
+import type { Copy, Edition } from '@bookbox/schemas';
+
+/** A copy with its edition. */
+export interface Book {
+  copy: Copy;
+  edition: Edition;
+}
+
+/** Remembers a result for as long as its record is unchanged. */
+export function perRecord<Key extends object, Value>(
+  compute: (record: Key) => Value,
+): (record: Key) => Value {
+  const results = new WeakMap<Key, Value>();
+  return (record) => {
+    if (!results.has(record)) results.set(record, compute(record));
+    return results.get(record) as Value;
+  };
+}
+
+const joined = new WeakMap<Copy, Book>();
+
+/** A book keeps its identity until its copy or edition changes, so that rows need not redraw. */
+export function joinBooks(copies: readonly Copy[], editions: ReadonlyMap<string, Edition>): Book[] {
+  const books: Book[] = [];
+  for (const copy of copies) {
+    const edition = editions.get(copy.editionId);
+    if (!edition) continue;
+    let book = joined.get(copy);
+    if (book?.edition !== edition) {
+      book = { copy, edition };
+      joined.set(copy, book);
+    }
+    books.push(book);
+  }
+  return books;
+}

@@ -1,0 +1,4 @@
+export * from './books';
+export * from './duplicates';
+export * from './foldText';
+export * from './isbn';
