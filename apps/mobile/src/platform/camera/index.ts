@@ -1,0 +1,3 @@
+export { CameraFeed } from './CameraFeed';
+export { openCameraSettings } from './cameraSettings';
+export type * from './types';

@@ -1,0 +1,39 @@
+import type { LuminanceImage } from '@bookbox/imaging';
+
+export interface ViewSize {
+  width: number;
+  height: number;
+}
+
+/** A part of the preview, in fractions of its width and height. */
+export interface ViewRegion extends ViewSize {
+  x: number;
+  y: number;
+}
+
+export type CameraProblem = 'denied' | 'absent' | 'insecure' | 'failed';
+
+export interface CameraState {
+  status: 'starting' | 'ready' | CameraProblem;
+  hasTorch: boolean;
+}
+
+export interface FrameRequest {
+  region: ViewRegion;
+  /** Larger crops are scaled down to this many pixels on their long side. */
+  maxSide: number;
+  /** The rest between finishing with one frame and taking the next. */
+  restMs: number;
+  /** Gets the region upright. No frame is taken until it has finished. */
+  onFrame(image: LuminanceImage): void | Promise<void>;
+}
+
+export interface CameraFeedProps {
+  /** False releases the camera, as when another screen is on top. */
+  active: boolean;
+  torch?: boolean;
+  frames?: FrameRequest;
+  /** EAN-13 and UPC-A codes inside the frames' region, from iOS's own reader. */
+  onSystemBarcode?(digits: string): void;
+  onState(state: CameraState): void;
+}
