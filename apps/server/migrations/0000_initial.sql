@@ -1,0 +1,37 @@
+CREATE TABLE `device_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`generation` integer DEFAULT 0 NOT NULL,
+	`rotated_at` integer NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `device_sessions_user` ON `device_sessions` (`user_id`);--> statement-breakpoint
+CREATE TABLE `sign_in_codes` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`hash` text NOT NULL,
+	`sent_at` integer NOT NULL,
+	`tries_left` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `sign_in_codes_email` ON `sign_in_codes` (`email`);--> statement-breakpoint
+CREATE INDEX `sign_in_codes_sent_at` ON `sign_in_codes` (`sent_at`);--> statement-breakpoint
+CREATE TABLE `catalog_editions` (
+	`isbn` integer PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`author` text DEFAULT '' NOT NULL,
+	`edition` text DEFAULT '' NOT NULL,
+	`box_id` text,
+	`origin` text DEFAULT 'community' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `users` (
+	`id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`role` text DEFAULT 'collector' NOT NULL,
+	`member_until` text,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);

@@ -1,0 +1,38 @@
+import type { Account } from '@bookbox/schemas';
+import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { type UserRow, users } from '../db/schema/users';
+import { signedOut } from '../http/refusal';
+import { DAY } from '../limits';
+import type { Services } from '../services';
+
+export function toAccount(user: UserRow, now: number): Account {
+  const { id, email, role, memberUntil, createdAt } = user;
+  const isMember = memberUntil !== null && now < Date.parse(memberUntil) + DAY;
+  return { id, email, role, isMember, memberUntil, createdAt };
+}
+
+export function readAccount({ db, now }: Services, userId: string): Account {
+  const user = db.select().from(users).where(eq(users.id, userId)).get();
+  if (!user) throw signedOut();
+  return toAccount(user, now());
+}
+
+export function findUserByEmail({ db }: Services, email: string): UserRow | undefined {
+  return db.select().from(users).where(eq(users.email, email)).get();
+}
+
+export function findOrCreateUser(services: Services, email: string): UserRow {
+  const user = { id: randomUUID(), email, createdAt: new Date(services.now()).toISOString() };
+  return (
+    findUserByEmail(services, email) ?? services.db.insert(users).values(user).returning().get()
+  );
+}
+
+export function setStanding(
+  { db }: Services,
+  userId: string,
+  standing: Partial<Pick<UserRow, 'role' | 'memberUntil'>>,
+): void {
+  db.update(users).set(standing).where(eq(users.id, userId)).run();
+}

@@ -1,0 +1,26 @@
+import type { Command } from 'commander';
+import { createApi } from '../app';
+import { listen } from '../http/listen';
+import type { Services } from '../services';
+import { withServices } from './withServices';
+
+const SHUTDOWN_GRACE = 10_000;
+
+/** Resolves after SIGINT or SIGTERM, once the requests under way have been answered. */
+export async function serveUntilStopped(services: Services): Promise<void> {
+  const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  const server = await listen(createApi(services).fetch, services.settings);
+  console.log(`Book Box is at ${server.url}/app/`);
+  if (services.mailer.delivery === 'outbox') {
+    console.log('SMTP_URL is not set, so sign-in codes are printed here.');
+  }
+  await stopped;
+  await server.close(SHUTDOWN_GRACE);
+}
+
+export function addServeCommand(program: Command): void {
+  program
+    .command('serve')
+    .description('serve the API and the browser app')
+    .action(() => withServices(serveUntilStopped));
+}

@@ -1,0 +1,15 @@
+import type { HttpBindings } from '@hono/node-server';
+import type { Context } from 'hono';
+import type { ServerSettings } from '../settings';
+
+/** Each of our proxies appends its peer to X-Forwarded-For. Entries before those are hearsay. */
+export function clientAddress(c: Context, { proxyHops }: ServerSettings): string {
+  const peer = (c.env as HttpBindings | undefined)?.incoming.socket.remoteAddress ?? '';
+  if (proxyHops === 0) return peer;
+  return c.req.header('x-forwarded-for')?.split(',').at(-proxyHops)?.trim() || peer;
+}
+
+/** Needs no trust in the header: forging it only makes the forger's own cookie stricter. */
+export function isHttps(c: Context): boolean {
+  return c.req.header('x-forwarded-proto')?.startsWith('https') ?? false;
+}

@@ -1,0 +1,16 @@
+import { addAccountRoutes } from './account/routes';
+import { addSignInRoutes } from './auth/routes';
+import type { Api } from './http/api';
+import { addStatusRoutes } from './http/status';
+import { addWebApp } from './http/webApp';
+import type { Services } from './services';
+
+type Area = (api: Api, services: Services) => void;
+
+export const publicAreas: Area[] = [addStatusRoutes, addWebApp, addSignInRoutes];
+
+/** These run only for a signed-in user, who is `c.var.account`. */
+// prettier-ignore
+export const signedInAreas: Area[] = [
+  addAccountRoutes,
+];
