@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { numberingSchema } from './numbering';
 import {
   idSchema,
   instantSchema,
@@ -13,6 +14,7 @@ export const isbn13Schema = z.string().regex(/^97[89]\d{10}$/, 'Not an ISBN-13')
 export const SIGNED_KINDS = ['hand', 'tipped_in', 'bookplate', 'printed'] as const;
 export const EDGE_KINDS = ['solid', 'stencilled', 'printed', 'gilded'] as const;
 export const IMPORT_SOURCES = ['goodreads', 'storygraph', 'csv'] as const;
+export type ImportSource = (typeof IMPORT_SOURCES)[number];
 
 export const editionSchema = z.object({
   isbn: isbn13Schema.nullable().default(null),
@@ -27,16 +29,23 @@ export const editionSchema = z.object({
   boxName: optionalTextSchema().default(''),
 });
 
-export const copySchema = z.object({
-  editionId: idSchema,
+export const badgesSchema = z.object({
   signed: z.boolean().default(false),
   signedKind: z.enum(SIGNED_KINDS).nullable().default(null),
   /** Null when not numbered; empty when numbered, with the number not recorded. */
-  numbered: optionalTextSchema(40).nullable().default(null),
+  numbered: numberingSchema.nullable().default(null),
   sprayedEdges: z.boolean().default(false),
   edgeKind: z.enum(EDGE_KINDS).nullable().default(null),
+});
+export type Badges = z.output<typeof badgesSchema>;
+
+export const MAX_SHELVES_PER_COPY = 200;
+
+export const copySchema = z.object({
+  editionId: idSchema,
+  ...badgesSchema.shape,
   read: z.boolean().default(false),
-  shelfIds: z.array(idSchema).max(200).default([]),
+  shelfIds: z.array(idSchema).max(MAX_SHELVES_PER_COPY).default([]),
   /** Fractional, so that a move between two neighbours is one edit. Null until first moved. */
   shelfOrder: z.number().nullable().default(null),
   display: z.enum(['spine', 'edges']).default('spine'),
@@ -56,9 +65,12 @@ export const copySchema = z.object({
     .default(null),
 });
 
-export const shelfSchema = z.object({ name: textSchema() });
-
-export const seriesSchema = z.object({
+export const shelfSchema = z.object({
   name: textSchema(),
+  /** The import that made it, if one did. */
+  importBatchId: idSchema.nullable().default(null),
+});
+
+export const seriesSchema = shelfSchema.extend({
   total: wholeNumberSchema(1, 10_000).nullable().default(null),
 });
