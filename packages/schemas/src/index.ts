@@ -4,6 +4,7 @@ export * from './catalog';
 export * from './community';
 export * from './library';
 export * from './lookup';
+export * from './numbering';
 export * from './photos';
 export * from './policy';
 export * from './primitives';

@@ -7,7 +7,8 @@ export interface TitleParts {
 }
 
 /** Goodreads' "(Series, #2)" or "(Series #1-3; Other, #5)". The name may hold its own brackets. */
-const SERIES_SUFFIX = /^(.*\S) ?\(((?:[^()#]|\([^()#]*\))+?),? ?#(\d[^();]*)(?:;(?:[^()]|\([^()]*\))*)?\)$/;
+const SERIES_SUFFIX =
+  /^(.*\S) ?\(((?:[^()#]|\([^()#]*\))+?),? ?#(\d[^();]*)(?:;(?:[^()]|\([^()]*\))*)?\)$/;
 
 /** A position in a series, or null for a range such as an omnibus's "1-3". */
 export function seriesPosition(text: string): number | null {
@@ -17,7 +18,8 @@ export function seriesPosition(text: string): number | null {
 
 export function splitSeries(text: string): TitleParts {
   const [, title, series, position] = (text.includes('#') && SERIES_SUFFIX.exec(text)) || [];
-  if (!title || !series?.trim() || !position) return { title: text, series: null, seriesIndex: null };
+  if (!title || !series?.trim() || !position)
+    return { title: text, series: null, seriesIndex: null };
   return { title, series: series.trim(), seriesIndex: seriesPosition(position) };
 }
 

@@ -32,8 +32,18 @@ export function importChanges(
     const shelfIds = [...new Set(book.shelves.map((name) => shelves.idOf(name)))];
     const imported = { ...batch, status };
     return [
-      { op: 'put', kind: 'editions', id: editionId, fields: { isbn, title, author, seriesId, seriesIndex } },
-      { op: 'put', kind: 'copies', id: newId(), fields: { editionId, read, owned, shelfIds, imported, addedAt: now } },
+      {
+        op: 'put',
+        kind: 'editions',
+        id: editionId,
+        fields: { isbn, title, author, seriesId, seriesIndex },
+      },
+      {
+        op: 'put',
+        kind: 'copies',
+        id: newId(),
+        fields: { editionId, read, owned, shelfIds, imported, addedAt: now },
+      },
     ];
   });
   return [...shelves.changes, ...series.changes, ...changes];
@@ -48,7 +58,9 @@ export function pastImports(copies: readonly Copy[]): PastImport[] {
     const count = (imports.get(batchId)?.count ?? 0) + 1;
     imports.set(batchId, { batchId, source, importedAt: addedAt, count });
   }
-  return [...imports.values()].sort((a, b) => ((a.importedAt ?? '') < (b.importedAt ?? '') ? 1 : -1));
+  return [...imports.values()].sort((a, b) =>
+    (a.importedAt ?? '') < (b.importedAt ?? '') ? 1 : -1,
+  );
 }
 
 /**
@@ -76,6 +88,7 @@ export function undoImport(
       if (importBatchId === batchId && !used.has(id)) changes.push({ op: 'delete', kind, id });
     }
   }
-  for (const { id } of kept) changes.push({ op: 'put', kind: 'copies', id, fields: { imported: null, owned: true } });
+  for (const { id } of kept)
+    changes.push({ op: 'put', kind: 'copies', id, fields: { imported: null, owned: true } });
   return { changes, removed: removedIds.length, kept: kept.length };
 }

@@ -57,6 +57,8 @@ export function previewImport(
     fresh: wanted.filter((book) => fresh.has(book)),
     repeated: wanted.length - fresh.size,
     leftOut: books.length - wanted.length,
-    statuses: [...counts].map(([status, count]) => ({ status, count })).sort((a, b) => b.count - a.count),
+    statuses: [...counts]
+      .map(([status, count]) => ({ status, count }))
+      .sort((a, b) => b.count - a.count),
   };
 }

@@ -1,5 +1,12 @@
 import { MAX_SHELVES_PER_COPY, TEXT_LIMITS } from '@bookbox/schemas';
-import { isbnFromCell, isYes, seriesPosition, splitSeries, statusKey, type TitleParts } from './cells';
+import {
+  isbnFromCell,
+  isYes,
+  seriesPosition,
+  splitSeries,
+  statusKey,
+  type TitleParts,
+} from './cells';
 import type { ColumnMapping, ImportField } from './columns';
 import { ImportRefusal } from './refusal';
 import type { ImportTable, TableRow } from './table';
@@ -41,13 +48,18 @@ function readBook(row: TableRow, table: ImportTable, mapping: ColumnMapping): Im
     .filter(Boolean);
   const tooLong = [...names, parts.series ?? ''].some((name) => name.length > TEXT_LIMITS.name);
   if (tooLong || names.length > MAX_SHELVES_PER_COPY) {
-    throw new ImportRefusal(`Row ${row.number} has too many shelves, or too long a shelf or series name.`);
+    throw new ImportRefusal(
+      `Row ${row.number} has too many shelves, or too long a shelf or series name.`,
+    );
   }
 
   const isTags = table.source === 'storygraph';
-  const shelfStatus = isTags ? undefined : names.map(statusKey).find((name) => BUILT_IN_STATUSES.includes(name));
+  const shelfStatus = isTags
+    ? undefined
+    : names.map(statusKey).find((name) => BUILT_IN_STATUSES.includes(name));
   const status = statusKey(cell('status')) || (shelfStatus ?? '');
-  const isStatus = (name: string) => !isTags && [status, ...BUILT_IN_STATUSES].includes(statusKey(name));
+  const isStatus = (name: string) =>
+    !isTags && [status, ...BUILT_IN_STATUSES].includes(statusKey(name));
   const isOwnList = table.source === 'csv' && mapping.owned === undefined;
 
   return {

@@ -55,7 +55,9 @@ function refuseRow(number: number, cells: string[], problem: string): never {
 
 /** Reads a CSV file as trackers export it and spreadsheets save it again. */
 export function readImportTable(bytes: Uint8Array): ImportTable {
-  const text = fileText(bytes).replace(/\r+\n?/g, '\n').trimEnd();
+  const text = fileText(bytes)
+    .replace(/\r+\n?/g, '\n')
+    .trimEnd();
   if (text === '') throw new ImportRefusal('This file is empty. Export your library again.');
 
   const { delimiter, at } = findHeader(text);
@@ -74,19 +76,29 @@ export function readImportTable(bytes: Uint8Array): ImportTable {
     }
     if (index <= at || !cells.some(isFilled)) return;
     if (cells.slice(headers.length).some(isFilled)) {
-      refuseRow(number, cells, `has more cells than the header. Quote any text with “${delimiter}”.`);
+      refuseRow(
+        number,
+        cells,
+        `has more cells than the header. Quote any text with “${delimiter}”.`,
+      );
     }
-    if (cells.length === 1 && (cells[0] ?? '').split(delimiter).length >= Math.max(headers.length, 5)) {
+    if (
+      cells.length === 1 &&
+      (cells[0] ?? '').split(delimiter).length >= Math.max(headers.length, 5)
+    ) {
       refuseRow(number, cells, 'was saved as a single cell. Pick the file as it was exported.');
     }
     // Two exports pasted together repeat the header.
-    const isHeader = cells[0]?.trim() === headers[0] && cells.map((cell) => cell.trim()).join() === headerLine;
+    const isHeader =
+      cells[0]?.trim() === headers[0] && cells.map((cell) => cell.trim()).join() === headerLine;
     if (!isHeader) rows.push({ number, cells });
   });
 
   if (rows.length > IMPORT_LIMITS.rows) {
     const limit = IMPORT_LIMITS.rows.toLocaleString('en');
-    throw new ImportRefusal(`This file is over the ${limit} row limit. Split it and import each part.`);
+    throw new ImportRefusal(
+      `This file is over the ${limit} row limit. Split it and import each part.`,
+    );
   }
   return { source: detectSource(headers), headers, rows };
 }

@@ -31,7 +31,12 @@ export function switchBadge(kind: BadgeKind, on: boolean): Partial<Badges> {
 /** Sets badge fields of a copy. Only a book in hand has badges, so giving one marks it as owned. */
 export function badgeChange(copy: Copy, fields: Partial<Badges>): Change {
   const claims = !copy.owned && hasBadge({ ...copy, ...fields });
-  return { op: 'put', kind: 'copies', id: copy.id, fields: claims ? { ...fields, owned: true } : fields };
+  return {
+    op: 'put',
+    kind: 'copies',
+    id: copy.id,
+    fields: claims ? { ...fields, owned: true } : fields,
+  };
 }
 
 /** Switches a badge on many copies. Those that have it already keep their own kind or number. */

@@ -1,4 +1,13 @@
-import type { Change, Copy, Edition, Fields, Photo, Preorder, Series, Shelf } from '@bookbox/schemas';
+import type {
+  Change,
+  Copy,
+  Edition,
+  Fields,
+  Photo,
+  Preorder,
+  Series,
+  Shelf,
+} from '@bookbox/schemas';
 
 export interface LibraryRecords {
   copies: readonly Copy[];
@@ -27,11 +36,17 @@ export function newCopyChanges(
 ): { copyId: string; changes: Change[] } {
   const changes: Change[] = [];
   const editionId = typeof edition === 'string' ? edition : newId();
-  if (typeof edition !== 'string') changes.push({ op: 'put', kind: 'editions', id: editionId, fields: edition });
+  if (typeof edition !== 'string')
+    changes.push({ op: 'put', kind: 'editions', id: editionId, fields: edition });
 
   const copyId = newId();
   const acquiredVia = typeof edition !== 'string' && edition.boxName ? 'box' : 'other';
-  changes.push({ op: 'put', kind: 'copies', id: copyId, fields: { acquiredVia, addedAt: now, ...copy, editionId } });
+  changes.push({
+    op: 'put',
+    kind: 'copies',
+    id: copyId,
+    fields: { acquiredVia, addedAt: now, ...copy, editionId },
+  });
   return { copyId, changes };
 }
 
@@ -44,9 +59,13 @@ export function removeCopyChanges(
   const removed = records.copies.filter(({ id }) => ids.has(id));
   const users = [...records.copies.filter(({ id }) => !ids.has(id)), ...records.preorders];
   const used = new Set(users.map(({ editionId }) => editionId));
-  const editionIds = new Set(removed.map(({ editionId }) => editionId).filter((id) => !used.has(id)));
+  const editionIds = new Set(
+    removed.map(({ editionId }) => editionId).filter((id) => !used.has(id)),
+  );
   return [
-    ...records.photos.filter(({ copyId }) => ids.has(copyId)).map(({ id }): Change => ({ op: 'delete', kind: 'photos', id })),
+    ...records.photos
+      .filter(({ copyId }) => ids.has(copyId))
+      .map(({ id }): Change => ({ op: 'delete', kind: 'photos', id })),
     ...removed.map(({ id }): Change => ({ op: 'delete', kind: 'copies', id })),
     ...[...editionIds].map((id): Change => ({ op: 'delete', kind: 'editions', id })),
   ];
@@ -60,12 +79,17 @@ export function shelveChanges(copies: readonly Copy[], shelfId: string, on: bool
       op: 'put',
       kind: 'copies',
       id,
-      fields: { shelfIds: on ? [...shelfIds, shelfId] : shelfIds.filter((other) => other !== shelfId) },
+      fields: {
+        shelfIds: on ? [...shelfIds, shelfId] : shelfIds.filter((other) => other !== shelfId),
+      },
     }));
 }
 
 /** The changes that put back what these ones, not yet saved, will overwrite on the copies. */
-export function revertCopyChanges(changes: readonly Change[], copies: ReadonlyMap<string, Copy>): Change[] {
+export function revertCopyChanges(
+  changes: readonly Change[],
+  copies: ReadonlyMap<string, Copy>,
+): Change[] {
   return changes.flatMap((change): Change[] => {
     const copy = copies.get(change.id);
     if (change.op !== 'put' || change.kind !== 'copies' || !copy) return [];
