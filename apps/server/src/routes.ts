@@ -3,6 +3,7 @@ import { addSignInRoutes } from './auth/routes';
 import type { Api } from './http/api';
 import { addStatusRoutes } from './http/status';
 import { addWebApp } from './http/webApp';
+import { addIsbnRoutes } from './isbn/routes';
 import type { Services } from './services';
 
 type Area = (api: Api, services: Services) => void;
@@ -13,4 +14,5 @@ export const publicAreas: Area[] = [addStatusRoutes, addWebApp, addSignInRoutes]
 // prettier-ignore
 export const signedInAreas: Area[] = [
   addAccountRoutes,
+  addIsbnRoutes,
 ];

@@ -1,10 +1,10 @@
 import { mkdirSync } from 'node:fs';
-import { type Logger, pino } from 'pino';
+import { destination, type Logger, pino } from 'pino';
 import { loadSecret } from './auth/secret';
 import { type Db, openDatabase } from './db/open';
 import { DEFAULT_LIMITS, type Limits } from './limits';
 import { createMailer, type Mailer } from './mail/mailer';
-import { OperatorError } from './operatorError';
+import { isSystemError, OperatorError } from './operatorError';
 import type { ServerSettings } from './settings';
 
 /** Everything that the routes need from outside, so that tests can replace any of it. */
@@ -21,6 +21,12 @@ export interface Services {
   afterAccountDeleted: ((userId: string) => void | Promise<void>)[];
 }
 
+function createLog({ logLevel }: ServerSettings): Logger {
+  // When the disk is full, losing log lines is better than stopping.
+  const output = destination({ sync: true, maxLength: 2 ** 20 }).on('error', () => {});
+  return pino({ level: logLevel, base: null }, output);
+}
+
 export function openServices(settings: ServerSettings): Services {
   try {
     mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
@@ -30,12 +36,12 @@ export function openServices(settings: ServerSettings): Services {
       mailer: createMailer(settings),
       settings,
       limits: DEFAULT_LIMITS,
-      log: pino({ level: settings.logLevel, base: null }),
+      log: createLog(settings),
       secret: loadSecret(settings.secretFile),
       afterAccountDeleted: [],
     };
   } catch (error) {
-    if (!(error instanceof Error && 'code' in error)) throw error;
+    if (!isSystemError(error)) throw error;
     throw new OperatorError(`DATA_DIR ${settings.dataDir} cannot be used: ${error.message}`);
   }
 }

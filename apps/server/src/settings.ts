@@ -31,13 +31,26 @@ const environmentSchema = z.object({
     .default('info'),
 });
 
-export interface ServerSettings {
-  port: number;
-  host: string;
+export interface DataPaths {
   dataDir: string;
   databaseFile: string;
   secretFile: string;
   photosDir: string;
+}
+
+export function dataPaths(folder: string): DataPaths {
+  const dataDir = resolve(folder);
+  return {
+    dataDir,
+    databaseFile: join(dataDir, 'bookbox.db'),
+    secretFile: join(dataDir, 'secret.key'),
+    photosDir: join(dataDir, 'photos'),
+  };
+}
+
+export interface ServerSettings extends DataPaths {
+  port: number;
+  host: string;
   smtpUrl: string | undefined;
   mailFrom: string;
   proxyHops: number;
@@ -52,14 +65,10 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     const lines = error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`);
     throw new OperatorError(lines.join('\n'));
   }
-  const dataDir = resolve(data.DATA_DIR);
   return {
     port: data.PORT,
     host: data.HOST,
-    dataDir,
-    databaseFile: join(dataDir, 'bookbox.db'),
-    secretFile: join(dataDir, 'secret.key'),
-    photosDir: join(dataDir, 'photos'),
+    ...dataPaths(data.DATA_DIR),
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     proxyHops: data.PROXY_HOPS,

@@ -22,7 +22,7 @@ export const verifyRequestSchema = z.object({
 });
 
 /** The body of a refresh or a logout. Without a token, the cookie is used. */
-export const refreshRequestSchema = z.object({ refreshToken: z.string().max(200).optional() });
+export const refreshRequestSchema = z.object({ refreshToken: z.string().max(1000).optional() });
 
 export const tokensSchema = z.object({
   accessToken: z.string(),

@@ -25,6 +25,8 @@ export function addAccountRoutes(api: Api, { db, afterAccountDeleted }: Services
         db.delete(users).where(eq(users.id, id)).run();
       });
       for (const cleanUp of afterAccountDeleted) await cleanUp(id);
+      // Earlier copies of the user's rows would otherwise stay in the write-ahead log.
+      db.$client.pragma('wal_checkpoint(TRUNCATE)');
       forgetRefreshCookie(c);
       return c.body(null, 204);
     },

@@ -33,7 +33,8 @@ export function invalidInput({ issues: [issue] }: z.ZodError): Refusal {
 
 export function tooManyRequests(waitMs: number): Refusal {
   const minutes = Math.ceil(waitMs / 60_000);
-  const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
+  let wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
+  if (minutes > 90) wait = `${Math.ceil(minutes / 60)} hours`;
   return new Refusal(429, 'rate_limited', `Too many requests. Try again in ${wait}.`, {
     'Retry-After': String(Math.ceil(waitMs / 1000)),
   });
