@@ -10,7 +10,7 @@ import type { Context } from 'hono';
 import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
 import { findOrCreateUser, readAccount } from '../account/users';
 import { type Api, emptyReply, jsonBody, jsonReply } from '../http/api';
-import { clientAddress, isHttps } from '../http/client';
+import { clientNetwork, isHttps } from '../http/client';
 import { createRateLimit } from '../http/rateLimit';
 import { MINUTE } from '../limits';
 import type { Services } from '../services';
@@ -49,7 +49,7 @@ export function addSignInRoutes(api: Api, services: Services): void {
   }
 
   api.use('/auth/*', async (c, next) => {
-    countRequest(clientAddress(c, settings));
+    countRequest(clientNetwork(c, settings));
     await next();
   });
 
@@ -61,7 +61,7 @@ export function addSignInRoutes(api: Api, services: Services): void {
       responses: jsonReply(codeReplySchema, 'A one-time code is on its way'),
     },
     async (c) => {
-      countCode(clientAddress(c, settings));
+      countCode(clientNetwork(c, settings));
       await sendSignInCode(services, c.req.valid('json').email);
       return c.json({ delivery: mailer.delivery }, 200);
     },

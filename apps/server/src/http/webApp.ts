@@ -1,11 +1,33 @@
 import { serveStatic } from '@hono/node-server/serve-static';
 import { compress } from 'hono/compress';
+import { secureHeaders } from 'hono/secure-headers';
 import { existsSync } from 'node:fs';
 import { WEB_DIR } from '../paths';
 import type { Api } from './api';
 import { notFound } from './refusal';
 
 const FILE_PATH = /^\/app\/assets\/|^\/app\/[^/]+\.\w+$/;
+
+const SELF = "'self'";
+
+const pageHeaders = secureHeaders({
+  contentSecurityPolicy: {
+    defaultSrc: [SELF],
+    // react-native-web writes its styles into the page.
+    styleSrc: [SELF, "'unsafe-inline'"],
+    imgSrc: [SELF, 'blob:', 'data:'],
+    connectSrc: [SELF, 'blob:', 'data:'],
+    mediaSrc: [SELF, 'blob:'],
+    workerSrc: [SELF, 'blob:'],
+    fontSrc: [SELF, 'data:'],
+    objectSrc: ["'none'"],
+    baseUri: ["'none'"],
+    formAction: [SELF],
+    frameAncestors: [SELF],
+  },
+  permissionsPolicy: { camera: ['self'], microphone: [], geolocation: [] },
+  strictTransportSecurity: 'max-age=15552000',
+});
 
 /** The browser app. A path that is not a file is one of the app's own screens. */
 export function addWebApp(api: Api): void {
@@ -16,6 +38,7 @@ export function addWebApp(api: Api): void {
     api.get(
       '/app/*',
       compress(),
+      pageHeaders,
       async (c, next) => {
         await next();
         // Vite puts a hash of the content in the name of each file under assets/.
