@@ -1,0 +1,26 @@
+import './locales/i18n';
+import type { ReactElement } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppNavigator } from './navigation/AppNavigator';
+import { PaletteProvider, usePalette } from './theme/palette';
+
+function SchemeStatusBar(): ReactElement {
+  return <StatusBar barStyle={usePalette().scheme === 'dark' ? 'light-content' : 'dark-content'} />;
+}
+
+export function App(): ReactElement {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PaletteProvider>
+          <SchemeStatusBar />
+          <AppNavigator />
+        </PaletteProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Txt, type Ink } from './Txt';
+
+interface Props {
+  label: string;
+  value: string;
+  detail?: string;
+  ink?: Ink;
+  testID?: string;
+}
+
+/** A captioned value. Several share a wrapping `Inline`. */
+export function Fact({ label, value, detail, ink, testID }: Props): ReactElement {
+  return (
+    <View accessible style={styles.fact} testID={testID}>
+      <Txt type="caption">{label}</Txt>
+      <Txt type="strong" ink={ink}>
+        {value}
+      </Txt>
+      {detail ? (
+        <Txt type="small" ink="faint">
+          {detail}
+        </Txt>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fact: { flexGrow: 1, flexShrink: 1, gap: 2 } });

@@ -1,0 +1,59 @@
+import { space, TOUCH_TARGET } from '@bookbox/design';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column } from './Flex';
+import { Glyph } from './Glyph';
+import { Touch, type TouchProps } from './Touch';
+import { Txt, type Ink } from './Txt';
+
+interface Props extends Omit<TouchProps, 'children' | 'style'> {
+  title: string;
+  detail?: string;
+  icon?: LucideIcon;
+  ink?: Ink;
+  /** Replaces the chevron of a row that can be tapped. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({ title, detail, icon, ink, trailing, ...touch }: Props): ReactElement {
+  const content = (
+    <>
+      {icon && <Glyph icon={icon} ink={ink ?? 'faint'} size={20} />}
+      <Column gap="none" grow>
+        <Txt ink={ink}>{title}</Txt>
+        {detail ? (
+          <Txt type="small" ink="faint">
+            {detail}
+          </Txt>
+        ) : null}
+      </Column>
+      {trailing === undefined && touch.onPress ? (
+        <Glyph icon={ChevronRight} ink="faint" />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+  return touch.onPress ? (
+    <Touch {...touch} style={styles.row}>
+      {content}
+    </Touch>
+  ) : (
+    <View style={styles.row} testID={touch.testID}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: TOUCH_TARGET + space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+});

@@ -1,0 +1,70 @@
+import { COLUMN_WIDTH, space } from '@bookbox/design';
+import {
+  createContext,
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themed } from '../theme/palette';
+import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { ToastStack } from './ToastStack';
+
+/** What every page shows under its header, such as the offline banner. */
+export const PageBanner = createContext<ReactNode>(null);
+
+interface Props extends PageHeaderProps, PropsWithChildren {
+  /** For children that fill the page and scroll by themselves, as `PageList` does. */
+  fill?: boolean;
+  /** Stays in view under the content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+export function Page({ fill, footer, children, ...header }: Props): ReactElement {
+  const styles = useStyles();
+  const { top, bottom, right, left } = useSafeAreaInsets();
+  // On a tab, the tab bar or the rail has taken the bottom and left insets.
+  const edges = header.tab ? {} : { paddingBottom: bottom, paddingLeft: left };
+  return (
+    <View role="main" style={[styles.ground, { paddingTop: top, paddingRight: right }, edges]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <PageHeader {...header} />
+        {useContext(PageBanner)}
+        <View style={styles.fill}>
+          {fill ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          <ToastStack />
+        </View>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    ground: { flex: 1, backgroundColor: palette.ground },
+    column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+    fill: { flex: 1 },
+    content: {
+      gap: space.page,
+      paddingHorizontal: space.page,
+      paddingTop: space.xs,
+      paddingBottom: space.xxl,
+    },
+    footer: {
+      gap: space.sm,
+      paddingHorizontal: space.page,
+      paddingVertical: space.md,
+      borderTopWidth: 1,
+      borderColor: palette.line,
+    },
+  }),
+);

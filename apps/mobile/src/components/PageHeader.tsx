@@ -1,0 +1,48 @@
+import { space, TOUCH_TARGET } from '@bookbox/design';
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconAction } from './Action';
+import { Column, Inline } from './Flex';
+import { Txt } from './Txt';
+
+export interface PageHeaderProps {
+  title: string;
+  /** Figures under the title: "3 open · 1 closes today". */
+  caption?: string;
+  /** A tab's first screen has the large title and no way back. */
+  tab?: boolean;
+  actions?: ReactNode;
+}
+
+function BackAction(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return <IconAction icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />;
+}
+
+export function PageHeader({ title, caption, tab, actions }: PageHeaderProps): ReactElement {
+  return (
+    <Inline gap="md" style={styles.header}>
+      {!tab && <BackAction />}
+      <Column gap="none" grow>
+        <Txt
+          type={tab ? 'hero' : 'title'}
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Txt>
+        {caption ? <Txt type="caption">{caption}</Txt> : null}
+      </Column>
+      {actions && <Inline>{actions}</Inline>}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: TOUCH_TARGET, paddingHorizontal: space.page, paddingVertical: space.md },
+});

@@ -1,0 +1,28 @@
+import { space } from '@bookbox/design';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+// Holding the old first row in place would hide rows that a filter or a save puts above it.
+const FROM_THE_TOP = { disabled: true };
+
+/** A long list with the page's margins, for a `Page` with `fill`. */
+export function PageList<Item>(props: FlashListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      ItemSeparatorComponent={Gap}
+      contentContainerStyle={content}
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      {...props}
+    />
+  );
+}
+
+const content = { paddingHorizontal: space.page, paddingTop: space.xs, paddingBottom: space.xxl };
+
+const styles = StyleSheet.create({ gap: { height: space.md } });

@@ -1,0 +1,24 @@
+import { corners, space, type Tone } from '@bookbox/design';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useTints } from './tints';
+
+interface Props extends ViewProps {
+  tone?: Tone;
+  /** No padding, for a panel of `ListRow`s. */
+  flush?: boolean;
+}
+
+/** A card. */
+export function Panel({ tone, flush, style, ...rest }: Props): ReactElement {
+  const tint = useTints()[tone ?? 'card'];
+  return (
+    <View {...rest} style={[styles.panel, tint, flush ? styles.flush : styles.padded, style]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderWidth: 1, borderRadius: corners.card },
+  padded: { padding: space.lg, gap: space.md },
+  flush: { overflow: 'hidden', paddingVertical: space.xs },
+});

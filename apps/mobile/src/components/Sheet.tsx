@@ -1,0 +1,78 @@
+import { corners, space } from '@bookbox/design';
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themed } from '../theme/palette';
+import { IconAction } from './Action';
+import { Inline } from './Flex';
+import { Txt } from './Txt';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  onClose(): void;
+}
+
+/** A bottom sheet, open for as long as it is rendered. */
+export function Sheet({ title, onClose, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.veil, { paddingTop: top + space.xxl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+          <Inline spread style={styles.header}>
+            <Txt type="heading" role="heading" aria-level={2}>
+              {title}
+            </Txt>
+            <IconAction kind="quiet" icon={X} label={t('close')} onPress={onClose} />
+          </Inline>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    veil: {
+      flex: 1,
+      justifyContent: 'flex-end',
+      alignItems: 'center',
+      backgroundColor: palette.veil,
+    },
+    sheet: {
+      width: '100%',
+      maxWidth: 560,
+      flexShrink: 1,
+      backgroundColor: palette.card,
+      borderWidth: 1,
+      borderBottomWidth: 0,
+      borderColor: palette.line,
+      borderTopLeftRadius: corners.sheet,
+      borderTopRightRadius: corners.sheet,
+    },
+    header: { paddingLeft: space.page, paddingRight: space.sm, paddingTop: space.sm },
+    content: {
+      gap: space.md,
+      paddingHorizontal: space.page,
+      paddingTop: space.xs,
+      paddingBottom: space.page,
+    },
+  }),
+);

@@ -1,0 +1,46 @@
+import { typeScale, type Palette, type Tone, type TypeStyle } from '@bookbox/design';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { themed } from '../theme/palette';
+
+export type Ink = Tone | 'plain' | 'faint' | 'onFill';
+
+export function inkColour(palette: Palette, ink: Ink): string {
+  if (ink === 'plain') return palette.ink;
+  if (ink === 'faint') return palette.faintInk;
+  return ink === 'onFill' ? palette.onFill : palette[ink].ink;
+}
+
+interface Props extends TextProps {
+  type?: TypeStyle;
+  /** Captions are faint unless told otherwise. */
+  ink?: Ink;
+  centred?: boolean;
+}
+
+export function Txt({ type = 'body', ink, centred, style, ...rest }: Props): ReactElement {
+  const colour = useInks()[ink ?? (type === 'caption' ? 'faint' : 'plain')];
+  return (
+    <Text {...rest} style={[styles.text, styles[type], colour, centred && styles.centred, style]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  text: { flexShrink: 1 },
+  centred: { textAlign: 'center' },
+});
+
+const useInks = themed((palette) =>
+  StyleSheet.create({
+    plain: { color: palette.ink },
+    faint: { color: palette.faintInk },
+    onFill: { color: palette.onFill },
+    neutral: { color: palette.neutral.ink },
+    accent: { color: palette.accent.ink },
+    good: { color: palette.good.ink },
+    caution: { color: palette.caution.ink },
+    danger: { color: palette.danger.ink },
+    note: { color: palette.note.ink },
+  }),
+);

@@ -1,0 +1,26 @@
+import { RAIL_FROM_WIDTH } from '@bookbox/design';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { tabRoutes } from './tabs';
+import { TabStrip } from './TabStrip';
+
+const Tabs = createBottomTabNavigator();
+
+export function TabNavigator(): ReactElement {
+  const rail = useWindowDimensions().width >= RAIL_FROM_WIDTH;
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabStrip {...props} rail={rail} />}
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarPosition: rail ? 'left' : 'bottom',
+      }}
+    >
+      {Object.entries(tabRoutes).map(([name, { screen }]) => (
+        <Tabs.Screen key={name} name={name} component={screen} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
