@@ -1,6 +1,7 @@
 export * from './account';
 export * from './auth';
 export * from './catalog';
+export * from './changes';
 export * from './community';
 export * from './library';
 export * from './lookup';
@@ -12,3 +13,4 @@ export * from './records';
 export * from './refusal';
 export * from './spending';
 export * from './subscriptions';
+export * from './sync';

@@ -1,0 +1,130 @@
+import type { Account, Change, EditBatch } from '@bookbox/schemas';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { KeyValueStorage } from '../../platform/storageTypes';
+import { type Journal, openJournal } from './journal';
+import { prepareEdits, runsOf } from './prepare';
+import { type Delta, LayeredTables, type Tables } from './tables';
+
+/** How far this device has got. */
+export interface Position {
+  cursor: string;
+  time: number;
+  stamp: number;
+  account: Account;
+}
+
+/** One atomic step, applied in the order of these fields. */
+interface Entry {
+  reset?: boolean;
+  deltas?: Delta[];
+  position?: Position;
+  settled?: string[];
+  queued?: EditBatch[];
+}
+
+export interface MirrorState {
+  /** Undefined until the first pull has finished. */
+  position: Position | undefined;
+  tables: Tables;
+  /** Oldest first. */
+  queue: readonly EditBatch[];
+}
+
+export interface MirrorOptions {
+  storage: KeyValueStorage;
+  /** The prefix of this account's keys. */
+  scope: string;
+  now(): number;
+  newId(): string;
+}
+
+const BATCH_LIMIT = { count: 500, length: 200_000 };
+const MAX_JOURNAL_PARTS = 400;
+
+export const EMPTY_MIRROR: MirrorState = { position: undefined, tables: {}, queue: [] };
+
+/** An account's records and its queue of edits. Nothing shows in `state` before it is on disk. */
+export class Mirror {
+  readonly state: StoreApi<MirrorState> = createStore(() => EMPTY_MIRROR);
+  readonly journal: Journal<Entry>;
+  private tables = new LayeredTables();
+  private queue = new Map<string, EditBatch>();
+  /** Rows and edits in the journal, the superseded ones included. */
+  private written = 0;
+  private snapshotParts = 0;
+
+  constructor(private options: MirrorOptions) {
+    this.journal = openJournal<Entry>(options.storage, options.scope, (entries, anew) =>
+      this.apply(anew ? [{ reset: true, settled: [...this.queue.keys()] }, ...entries] : entries),
+    );
+  }
+
+  private apply(entries: Entry[]): void {
+    let { position } = this.state.getState();
+    for (const { reset, deltas = [], settled = [], queued = [], ...entry } of entries) {
+      if (reset) this.tables.forgetConfirmed();
+      for (const delta of deltas) {
+        this.tables.confirm(delta);
+        for (const rows of Object.values(delta.records)) this.written += rows.length;
+      }
+      position = entry.position ?? (reset ? undefined : position);
+      for (const id of settled) {
+        this.tables.dequeue(this.queue.get(id)?.changes ?? []);
+        this.queue.delete(id);
+      }
+      for (const batch of queued) {
+        this.tables.enqueue(batch.changes);
+        this.queue.set(batch.id, batch);
+        this.written += batch.changes.length;
+      }
+    }
+    this.state.setState({ position, tables: this.tables.show(), queue: [...this.queue.values()] });
+  }
+
+  /** Rejects, with nothing changed, if a change is invalid or the disk refuses. */
+  save(changes: readonly Change[]): Promise<void> {
+    const { now, newId } = this.options;
+    const madeAt = Math.floor(now());
+    return this.journal.append(() => {
+      const { tables, position } = this.state.getState();
+      const runs = [...runsOf(prepareEdits(changes, tables), () => 1, BATCH_LIMIT)];
+      const after = position?.time ?? 0;
+      const queued = runs.map((run) => ({ id: newId(), madeAt, after, changes: run }));
+      return queued.length ? { queued } : undefined;
+    });
+  }
+
+  /** Stores a pull that began at `from`. False if another tab has stored one in the meantime. */
+  async receive(from: string | undefined, pulled: Entry): Promise<boolean> {
+    let isCurrent = false;
+    await this.journal.append(() => {
+      const { position } = this.state.getState();
+      isCurrent = position?.cursor === from;
+      const news = (at?: Position) => JSON.stringify([at?.cursor, at?.account]);
+      const isNews = pulled.settled?.length || news(position) !== news(pulled.position);
+      return isCurrent && isNews ? pulled : undefined;
+    });
+    return isCurrent;
+  }
+
+  /** Rewrites the journal once it has grown long or mostly stale, which keeps a start quick. */
+  async tidy(): Promise<void> {
+    const isLong = this.journal.length() > this.snapshotParts + MAX_JOURNAL_PARTS;
+    if (isLong || this.written > 1.5 * this.tables.confirmedCount() + 2000) await this.compact();
+  }
+
+  /** Removes the cached records from the device. Unsent edits stay. */
+  async forgetRecords(): Promise<void> {
+    await this.journal.append(() => ({ reset: true }));
+    await this.compact();
+  }
+
+  private async compact(): Promise<void> {
+    await this.journal.compact(() => {
+      const { position, queue } = this.state.getState();
+      return { deltas: [this.tables.snapshot()], position, queued: [...queue] };
+    });
+    this.written = this.tables.confirmedCount();
+    this.snapshotParts = this.journal.length();
+  }
+}

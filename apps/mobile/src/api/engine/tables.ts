@@ -1,0 +1,122 @@
+import {
+  type AnyRow,
+  blueprintOf,
+  type ChangePage,
+  type Edit,
+  hasValues,
+  type RecordKind,
+  recordSchemas,
+} from '@bookbox/schemas';
+
+export type Table = ReadonlyMap<string, AnyRow>;
+export type Tables = Readonly<Partial<Record<RecordKind, Table>>>;
+export type Delta = Pick<ChangePage, 'records' | 'deleted'>;
+
+/** What the edit makes of the row: undefined while there is none, null once it is deleted. */
+export function applyEdit(row: AnyRow | null | undefined, edit: Edit): AnyRow | null | undefined {
+  if (row === null || edit.op === 'delete') return null;
+  const { defaults, required } = blueprintOf(edit.kind);
+  if (edit.onlyIf && !hasValues(row ?? defaults, edit.onlyIf)) return row;
+  if (row) return { ...row, ...edit.fields };
+  // Part of a record means that the rest was deleted on another device.
+  const isWhole = required.every((field) => field in edit.fields);
+  return isWhole ? { id: edit.id, ...defaults, ...edit.fields } : undefined;
+}
+
+/** A row from before a field was added gets that field's default. */
+function fillDefaults(kind: string, rows: AnyRow[]): void {
+  if (!(kind in recordSchemas)) return;
+  const defaults = Object.entries(blueprintOf(kind as RecordKind).defaults);
+  for (const row of rows) {
+    for (const [field, value] of defaults) if (row[field] === undefined) row[field] = value;
+  }
+}
+
+/** One kind: the server's rows, with the queued edits laid over them. */
+class Layers {
+  confirmed = new Map<string, AnyRow>();
+  queued = new Map<string, Edit[]>();
+  stale = new Set<string>();
+  shown: Table = new Map();
+
+  /** Makes a new table only if a row differs. Rows that read the same keep their identity. */
+  show(): Table {
+    let next: Map<string, AnyRow> | undefined;
+    for (const id of this.stale) {
+      const confirmed = this.confirmed.get(id);
+      const edits = this.queued.get(id);
+      const row = edits ? edits.reduce<AnyRow | null | undefined>(applyEdit, confirmed) : confirmed;
+      const old = this.shown.get(id);
+      if (row ? old && hasValues(old, row) : !old) continue;
+      next ??= new Map(this.shown);
+      if (row) next.set(id, row);
+      else next.delete(id);
+    }
+    this.stale.clear();
+    return (this.shown = next ?? this.shown);
+  }
+}
+
+/** Every kind. Each step costs its own size, and `show` one copy of each table that changed. */
+export class LayeredTables {
+  private kinds = new Map<string, Layers>();
+
+  private of(kind: string): Layers {
+    const layers = this.kinds.get(kind) ?? new Layers();
+    this.kinds.set(kind, layers);
+    return layers;
+  }
+
+  confirm({ records, deleted }: Delta): void {
+    for (const [kind, rows] of Object.entries(records)) {
+      const { confirmed, stale } = this.of(kind);
+      fillDefaults(kind, rows);
+      for (const row of rows) {
+        confirmed.set(row.id, row);
+        stale.add(row.id);
+      }
+    }
+    for (const [kind, ids] of Object.entries(deleted)) {
+      const { confirmed, stale } = this.of(kind);
+      for (const id of ids) if (confirmed.delete(id)) stale.add(id);
+    }
+  }
+
+  forgetConfirmed(): void {
+    for (const { confirmed, stale } of this.kinds.values()) {
+      for (const id of confirmed.keys()) stale.add(id);
+      confirmed.clear();
+    }
+  }
+
+  enqueue(edits: Edit[]): void {
+    for (const edit of edits) {
+      const { queued, stale } = this.of(edit.kind);
+      queued.set(edit.id, [...(queued.get(edit.id) ?? []), edit]);
+      stale.add(edit.id);
+    }
+  }
+
+  dequeue(edits: Edit[]): void {
+    for (const edit of edits) {
+      const { queued, stale } = this.of(edit.kind);
+      const rest = queued.get(edit.id)?.filter((other) => other !== edit);
+      if (rest?.length) queued.set(edit.id, rest);
+      else queued.delete(edit.id);
+      stale.add(edit.id);
+    }
+  }
+
+  show(): Tables {
+    return Object.fromEntries([...this.kinds].map(([kind, layers]) => [kind, layers.show()]));
+  }
+
+  confirmedCount(): number {
+    return [...this.kinds.values()].reduce((sum, { confirmed }) => sum + confirmed.size, 0);
+  }
+
+  snapshot(): Delta {
+    const rows = [...this.kinds].map(([kind, { confirmed }]) => [kind, [...confirmed.values()]]);
+    return { records: Object.fromEntries(rows), deleted: {} };
+  }
+}

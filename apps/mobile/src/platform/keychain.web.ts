@@ -1,0 +1,8 @@
+import type { TokenVault } from './keychain';
+
+export const tokenVault: TokenVault = {
+  usesCookie: true,
+  read: async () => undefined,
+  write: async () => {},
+  clear: async () => {},
+};

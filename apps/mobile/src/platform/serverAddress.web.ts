@@ -1,0 +1,1 @@
+export const FIXED_SERVER: string | null = window.location.origin;
