@@ -1,3 +1,4 @@
+import { foldText } from '../library/foldText';
 import { parseIsbn } from '../library/isbn';
 
 export interface TitleParts {
@@ -40,5 +41,5 @@ export function isYes(cell: string): boolean {
 
 /** One spelling for "Currently Reading" and "currently-reading". */
 export function statusKey(cell: string): string {
-  return cell.toLowerCase().replace(/[\s_]+/g, '-');
+  return foldText(cell).replace(/ /g, '-');
 }

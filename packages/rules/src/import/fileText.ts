@@ -26,7 +26,8 @@ export function fileText(bytes: Uint8Array): string {
   if (other) throw new ImportRefusal(other[1]);
 
   const notUtf8 = new ImportRefusal(`This file is not UTF-8 text. ${SAVE_AS_CSV}`);
-  if (start.includes('\0')) throw notUtf8;
+  // UTF-16 without a byte order mark is valid UTF-8, but half of it is zeros.
+  if (start.split('\0').length > start.length / 4 + 1) throw notUtf8;
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {

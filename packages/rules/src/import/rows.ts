@@ -33,7 +33,7 @@ const READ_STATUSES = ['read', 'finished', 'completed'];
 
 function readBook(row: TableRow, table: ImportTable, mapping: ColumnMapping): ImportedBook | null {
   const cell = (field: ImportField, limit: number = TEXT_LIMITS.name): string => {
-    const text = (row.cells[mapping[field] ?? -1] ?? '').replace(/\s+/g, ' ').trim();
+    const text = (row.cells[mapping[field] ?? -1] ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
     if (text.length <= limit) return text;
     const column = table.headers[mapping[field] ?? -1];
     throw new ImportRefusal(`Row ${row.number} has over ${limit} characters under “${column}”.`);
@@ -78,7 +78,9 @@ function readBook(row: TableRow, table: ImportTable, mapping: ColumnMapping): Im
 /** One book for each row that has a title, in file order. */
 export function readImportRows(table: ImportTable, mapping: ColumnMapping): ImportedRows {
   if (mapping.title === undefined) {
-    throw new ImportRefusal('No column is named “Title”. Choose the column that holds the titles.');
+    throw new ImportRefusal(
+      'No column is headed “Title”. Choose the column that holds the titles, or add a header row.',
+    );
   }
   const books = table.rows.flatMap((row) => readBook(row, table, mapping) ?? []);
   return { books, skipped: table.rows.length - books.length };

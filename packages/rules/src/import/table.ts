@@ -13,6 +13,7 @@ export interface TableRow {
 export interface ImportTable {
   source: ImportSource;
   headers: string[];
+  headerNumber: number;
   rows: TableRow[];
 }
 
@@ -49,7 +50,7 @@ function findHeader(text: string): { delimiter: string; at: number } {
 }
 
 function refuseRow(number: number, cells: string[], problem: string): never {
-  const start = cells.join(', ').trim().slice(0, 40);
+  const start = cells.join(', ').replace(/\s+/g, ' ').trim().slice(0, 40);
   throw new ImportRefusal(`Row ${number} (“${start}…”) ${problem}`);
 }
 
@@ -74,7 +75,7 @@ export function readImportTable(bytes: Uint8Array): ImportTable {
     if (quoteErrors.has(index) && (!isIntact || quoteErrors.get(index) === 'MissingQuotes')) {
       refuseRow(number, cells, 'has a quotation mark that is not closed. Fix it or export again.');
     }
-    if (index <= at || !cells.some(isFilled)) return;
+    if (index <= at || !cells.some(isFilled) || cells[0]?.startsWith('```')) return;
     if (cells.slice(headers.length).some(isFilled)) {
       refuseRow(
         number,
@@ -100,5 +101,10 @@ export function readImportTable(bytes: Uint8Array): ImportTable {
       `This file is over the ${limit} row limit. Split it and import each part.`,
     );
   }
-  return { source: detectSource(headers), headers, rows };
+  return { source: detectSource(headers), headers, headerNumber: at + 1, rows };
+}
+
+/** For a file that has lost its header: what was taken for one is the first book. */
+export function withoutHeader(table: ImportTable): ImportTable {
+  return { ...table, rows: [{ number: table.headerNumber, cells: table.headers }, ...table.rows] };
 }
