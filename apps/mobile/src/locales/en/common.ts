@@ -13,6 +13,7 @@ export const common = {
   loading: 'Loading',
   noMatches: 'Nothing matches that search.',
   searchForMore: 'Search to find {{count}} more.',
+  pageFailed: 'The page did not load. Check your connection, or open it in your browser.',
   retry: 'Try again',
   save: 'Save',
   search: 'Search',
