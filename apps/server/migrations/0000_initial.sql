@@ -26,6 +26,36 @@ CREATE TABLE `catalog_editions` (
 	`origin` text DEFAULT 'community' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `receipts` (
+	`owner` text NOT NULL,
+	`batch_id` text NOT NULL,
+	`stamp` integer NOT NULL,
+	`rejected` text NOT NULL,
+	PRIMARY KEY(`owner`, `batch_id`),
+	FOREIGN KEY (`owner`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `receipts_by_stamp` ON `receipts` (`owner`,`stamp`);--> statement-breakpoint
+CREATE TABLE `records` (
+	`seq` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`owner` text,
+	`kind` text NOT NULL,
+	`id` text NOT NULL,
+	`parent` text,
+	`body` text,
+	`stamps` text,
+	FOREIGN KEY (`owner`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `records_by_id` ON `records` (`owner`,`kind`,`id`);--> statement-breakpoint
+CREATE INDEX `records_by_seq` ON `records` (`owner`);--> statement-breakpoint
+CREATE INDEX `records_by_parent` ON `records` (`owner`,`kind`,`parent`,`id`) WHERE body is not null;--> statement-breakpoint
+CREATE INDEX `records_by_isbn` ON `records` (`owner`,body ->> 'isbn') WHERE kind = 'editions';--> statement-breakpoint
+CREATE TABLE `runs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`last_seq` integer
+);
+--> statement-breakpoint
 CREATE TABLE `users` (
 	`id` text PRIMARY KEY NOT NULL,
 	`email` text NOT NULL,

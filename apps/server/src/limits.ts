@@ -12,7 +12,7 @@ export const DEFAULT_LIMITS = {
   codesPerEmailPerDay: 20,
   codesPerAddressPerHour: 60,
   authRequestsPerAddressPerMinute: 300,
-  requestsPerUserPerMinute: 3000,
+  requestsPerUserPerMinute: 6000,
 };
 
 export type Limits = typeof DEFAULT_LIMITS;

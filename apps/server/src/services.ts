@@ -35,7 +35,7 @@ export function openServices(settings: ServerSettings): Services {
       now: Date.now,
       mailer: createMailer(settings),
       settings,
-      limits: DEFAULT_LIMITS,
+      limits: { ...DEFAULT_LIMITS, requestsPerUserPerMinute: settings.userRateLimit },
       log: createLog(settings),
       secret: loadSecret(settings.secretFile),
       afterAccountDeleted: [],

@@ -1,5 +1,6 @@
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
+import { DEFAULT_LIMITS } from './limits';
 import { OperatorError } from './operatorError';
 
 function wholeNumber(max: number, message: string) {
@@ -23,6 +24,9 @@ const environmentSchema = z.object({
     .optional(),
   MAIL_FROM: z.email('must be an e-mail address').default('bookbox@localhost'),
   PROXY_HOPS: wholeNumber(9, 'must be the number of proxies in front, from 0 to 9').default(0),
+  USER_RATE_LIMIT: wholeNumber(1e9, 'must be a number of requests a minute')
+    .refine((limit) => limit > 0, 'must be above zero')
+    .default(DEFAULT_LIMITS.requestsPerUserPerMinute),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],
@@ -54,6 +58,7 @@ export interface ServerSettings extends DataPaths {
   smtpUrl: string | undefined;
   mailFrom: string;
   proxyHops: number;
+  userRateLimit: number;
   logLevel: string;
 }
 
@@ -72,6 +77,7 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     proxyHops: data.PROXY_HOPS,
+    userRateLimit: data.USER_RATE_LIMIT,
     logLevel: data.LOG_LEVEL,
   };
 }

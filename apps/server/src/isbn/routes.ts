@@ -1,19 +1,13 @@
 import { readIsbn } from '@bookbox/rules';
 import { isbnMatchSchema } from '@bookbox/schemas';
-import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { catalogEditions } from '../db/schema/isbn';
 import { type Api, jsonReply } from '../http/api';
 import { notFound, Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import { createIsbnLookup } from './lookup';
 
 export function addIsbnRoutes(api: Api, { db }: Services): void {
-  const { title, author, edition, boxId } = catalogEditions;
-  const inCatalog = db
-    .select({ title, author, edition, boxId })
-    .from(catalogEditions)
-    .where(eq(catalogEditions.isbn, sql.placeholder('isbn')))
-    .prepare();
+  const lookUp = createIsbnLookup(db);
 
   api.openapi(
     {
@@ -25,10 +19,9 @@ export function addIsbnRoutes(api: Api, { db }: Services): void {
     (c) => {
       const reading = readIsbn(c.req.valid('param').isbn);
       if (reading.isbn === null) throw new Refusal(400, 'invalid', reading.message);
-      const { isbn } = reading;
-      const listed = inCatalog.get({ isbn: Number(isbn) });
-      if (!listed) throw notFound('That ISBN is not in the catalog.');
-      return c.json({ isbn, ...listed, source: 'catalog' as const }, 200);
+      const match = lookUp(c.var.account.id, reading.isbn);
+      if (!match) throw notFound('That ISBN is not in the catalog.');
+      return c.json(match, 200);
     },
   );
 }

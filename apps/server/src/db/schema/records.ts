@@ -1,5 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 import { users } from './users';
 
 const owner = () => text('owner').references(() => users.id, { onDelete: 'cascade' });
@@ -25,6 +32,9 @@ export const records = sqliteTable(
     index('records_by_parent')
       .on(table.owner, table.kind, table.parent, table.id)
       .where(sql`body is not null`),
+    index('records_by_isbn')
+      .on(table.owner, sql`body ->> 'isbn'`)
+      .where(sql`kind = 'editions'`),
   ],
 );
 
