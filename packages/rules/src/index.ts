@@ -1,4 +1,5 @@
 export * from './import';
 export * from './library';
+export * from './money';
 export * from './time/calendar';
 export * from './time/zones';
