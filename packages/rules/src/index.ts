@@ -3,3 +3,4 @@ export * from './library';
 export * from './money';
 export * from './time/calendar';
 export * from './time/zones';
+export * from './skips';

@@ -1,6 +1,6 @@
 // The zone rules ship with the app, so Hermes, browsers and Node give the same instants.
 import moment from 'moment-timezone';
-import { HOUR_MS, utcDate, utcMidnight } from './calendar';
+import { addDays, HOUR_MS, utcDate, utcMidnight } from './calendar';
 
 const MINUTE_MS = 60_000;
 
@@ -44,4 +44,15 @@ export function today(clock: Clock): string {
 export function instantAt(date: string, zone: string, hour = 0, minute = 0): number {
   const wall = utcMidnight(date) + hour * HOUR_MS + minute * MINUTE_MS;
   return wall + zoneNamed(zone).parse(wall) * MINUTE_MS;
+}
+
+const dayEnds = new Map<string, Map<string, number>>();
+
+/** The midnight that ends a date. Remembered, because every cycle of every box asks for one. */
+export function endOfDay(date: string, zone: string): number {
+  let ends = dayEnds.get(zone);
+  if (!ends) dayEnds.set(zone, (ends = new Map()));
+  let end = ends.get(date);
+  if (end === undefined) ends.set(date, (end = instantAt(addDays(date, 1), zone)));
+  return end;
 }

@@ -1,0 +1,48 @@
+import {
+  listBoxes,
+  type BoxList,
+  type BoxRecords,
+  type BoxState,
+  type Clock,
+} from '@bookbox/rules';
+import { readRecordMap, readRecords, useRecordMap, useRecords } from '../../api/records';
+import { useClock } from '../../state/clock';
+
+// One result serves every screen, so they agree, and the rules run once for each change.
+let last: { stored: BoxRecords; list: BoxList } | undefined;
+
+function boxesFor(stored: BoxRecords, clock: Clock): readonly BoxState[] {
+  if (
+    last?.list.clock !== clock ||
+    last.stored.subscriptions !== stored.subscriptions ||
+    last.stored.cycles !== stored.cycles ||
+    last.stored.plans !== stored.plans
+  ) {
+    last = { stored, list: listBoxes(stored, clock, last?.list) };
+  }
+  return last.list.boxes;
+}
+
+/** Every subscription's state, most urgent first and cancelled ones last. */
+export function useBoxes(): readonly BoxState[] {
+  const stored = {
+    subscriptions: useRecords('subscriptions'),
+    cycles: useRecords('cycles'),
+    plans: useRecordMap('plans'),
+  };
+  return boxesFor(stored, useClock());
+}
+
+export function useBox(id: string): BoxState | undefined {
+  return useBoxes().find(({ subscription }) => subscription.id === id);
+}
+
+/** The same, outside a render. */
+export function readBoxes(clock: Clock): readonly BoxState[] {
+  const stored = {
+    subscriptions: readRecords('subscriptions'),
+    cycles: readRecords('cycles'),
+    plans: readRecordMap('plans'),
+  };
+  return boxesFor(stored, clock);
+}

@@ -1,0 +1,118 @@
+/** What the Decisions screen lists. */
+import { daysBetween, HOUR_MS } from '../time/calendar';
+import { localDate, today, type Clock } from '../time/zones';
+import { opensAt, type BoxState } from './boxState';
+import type { Cycle } from './cycles';
+
+export interface BoxCycle {
+  box: BoxState;
+  cycle: Cycle;
+}
+
+export interface DecisionMonth {
+  month: string;
+  /** The open cycles, soonest first. */
+  listed: BoxCycle[];
+  /** Every box's cycle in the month, open or not. */
+  all: BoxCycle[];
+}
+
+export interface DecisionBoard {
+  months: DecisionMonth[];
+  /** Newest first. */
+  missed: BoxCycle[];
+  open: number;
+  /** Open and undecided. */
+  undecided: number;
+  closingToday: number;
+}
+
+/** The box's portal was opened, and the user has not said whether they skipped. */
+export function isUnconfirmed(cycle: Cycle): boolean {
+  return cycle.decision === 'undecided' && cycle.record?.skipStartedAt != null;
+}
+
+export function cycleIn(box: BoxState, month: string): Cycle | undefined {
+  return box.cycles.find((cycle) => cycle.month === month);
+}
+
+export function cyclesIn(boxes: readonly BoxState[], month: string): BoxCycle[] {
+  return boxes.flatMap((box) => {
+    const cycle = cycleIn(box, month);
+    return cycle ? [{ box, cycle }] : [];
+  });
+}
+
+/** An unconfirmed skip stays in sight even before its window opens. */
+function listedCycles(box: BoxState): Cycle[] {
+  const early = box.cycles.filter(
+    (c) => isUnconfirmed(c) && !box.open.includes(c) && !box.missed.includes(c),
+  );
+  return [...box.open, ...early];
+}
+
+/** How many cycles wait for an answer, missed ones included. */
+export function countToAnswer(boxes: readonly BoxState[]): number {
+  const undecided = (box: BoxState): number =>
+    listedCycles(box).filter((c) => c.decision === 'undecided').length;
+  return boxes.reduce((count, box) => count + undecided(box) + box.missed.length, 0);
+}
+
+export interface TimeLeft {
+  unit: 'minutes' | 'hours' | 'days';
+  count: number;
+  /** Calendar days from the user's today to their last day. */
+  daysAway: number;
+}
+
+/** Rounded down, so that it never promises time that is not there. */
+export function timeLeft(closesAt: number, clock: Clock): TimeLeft {
+  const hours = (closesAt - clock.now) / HOUR_MS;
+  const daysAway = daysBetween(today(clock), localDate(closesAt - 1, clock.zone));
+  if (hours < 1) return { unit: 'minutes', count: Math.max(0, Math.floor(hours * 60)), daysAway };
+  if (hours < 48) return { unit: 'hours', count: Math.floor(hours), daysAway };
+  return { unit: 'days', count: Math.floor(hours / 24), daysAway };
+}
+
+export function decisionBoard(boxes: readonly BoxState[], clock: Clock): DecisionBoard {
+  // Ordered by deadline and name alone, so that a row stays put when it is decided.
+  const byName = (a: BoxCycle, b: BoxCycle): number => {
+    const [first, second] = [a, b].map(
+      ({ box }) => box.subscription.name + box.subscription.id,
+    ) as [string, string];
+    return first < second ? -1 : 1;
+  };
+  const listed = boxes
+    .flatMap((box) => listedCycles(box).map((cycle) => ({ box, cycle })))
+    .sort((a, b) => a.cycle.closesAt - b.cycle.closesAt || byName(a, b));
+  const undecided = listed.filter(({ cycle }) => cycle.decision === 'undecided');
+  return {
+    months: [...new Set(listed.map(({ cycle }) => cycle.month))].map((month) => ({
+      month,
+      listed: listed.filter(({ cycle }) => cycle.month === month),
+      all: cyclesIn(boxes, month),
+    })),
+    missed: boxes
+      .flatMap((box) => box.missed.map((cycle) => ({ box, cycle })))
+      .sort((a, b) => b.cycle.closesAt - a.cycle.closesAt || byName(a, b)),
+    open: listed.length,
+    undecided: undecided.length,
+    closingToday: undecided.filter(({ cycle }) => timeLeft(cycle.closesAt, clock).daysAway === 0)
+      .length,
+  };
+}
+
+/** The next window that will open on something to decide. */
+export function nextOpening(
+  boxes: readonly BoxState[],
+  clock: Clock,
+): (BoxCycle & { at: number }) | undefined {
+  return boxes
+    .flatMap((box) =>
+      box.toDecide
+        ? [{ box, cycle: box.toDecide.cycle, at: opensAt(box, box.toDecide.cycle, clock.zone) }]
+        : [],
+    )
+    .filter(({ at }) => at > clock.now)
+    .sort((a, b) => a.at - b.at)[0];
+}
