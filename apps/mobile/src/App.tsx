@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SessionGate } from './features/session/SessionGate';
 import { AppNavigator } from './navigation/AppNavigator';
 import { PaletteProvider, usePalette } from './theme/palette';
 
@@ -16,7 +17,9 @@ export function App(): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PaletteProvider>
           <SchemeStatusBar />
-          <AppNavigator />
+          <SessionGate>
+            <AppNavigator />
+          </SessionGate>
         </PaletteProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -4,6 +4,7 @@ import type { Api } from './http/api';
 import { addStatusRoutes } from './http/status';
 import { addWebApp } from './http/webApp';
 import { addIsbnRoutes } from './isbn/routes';
+import { addRecordRoutes } from './records/routes';
 import type { Services } from './services';
 
 type Area = (api: Api, services: Services) => void;
@@ -14,5 +15,6 @@ export const publicAreas: Area[] = [addStatusRoutes, addWebApp, addSignInRoutes]
 // prettier-ignore
 export const signedInAreas: Area[] = [
   addAccountRoutes,
+  addRecordRoutes,
   addIsbnRoutes,
 ];

@@ -25,7 +25,7 @@ export const DERIVED_IDS: Partial<Record<RecordKind, (fields: AnyFields) => stri
 
 const RECORD_LIMITS: Partial<Record<OwnKind, number>> = {
   subscriptions: 500,
-  shelves: 2000,
+  shelves: 1000,
   waitlists: 500,
   reviews: 500,
 };

@@ -14,7 +14,10 @@ export const deviceStorage: KeyValueStorage = {
   async write(entries, guard) {
     const { store, done } = (await database).transaction(TABLE, 'readwrite');
     if (guard && ((await store.get(guard[0])) ?? null) !== guard[1]) return false;
-    await Promise.all([...Object.entries(entries).map(([key, text]) => store.put(text, key)), done]);
+    await Promise.all([
+      ...Object.entries(entries).map(([key, text]) => store.put(text, key)),
+      done,
+    ]);
     otherTabs.postMessage(Object.keys(entries));
     return true;
   },

@@ -46,7 +46,13 @@ export function createPullHandler({ db: { $client: sqlite } }: Services): PullHa
       group.push(text);
       [seq, rows, length] = [rowSeq, rows + 1, length + text.length];
     }
-    const head = JSON.stringify({ cursor: `${presentRun.get()}.${seq}`, more, reset, time, account });
+    const head = JSON.stringify({
+      cursor: `${presentRun.get()}.${seq}`,
+      more,
+      reset,
+      time,
+      account,
+    });
     return `${head.slice(0, -1)},"records":${byKind(records)},"deleted":${byKind(deleted)}}`;
   };
 }

@@ -75,16 +75,18 @@ export function addResource(api: Api, services: Services, kind: RecordKind): voi
 
   // POST /photos is the upload of an image.
   if (kind !== 'photos') {
-  const created = jsonBody(rowSchema.partial({ id: true }));
-  const { 200: reply, ...refused } = jsonReply(rowSchema, 'Safe to repeat with the same id');
-  describe({ ...many, method: 'post', request: created, responses: { 201: reply, ...refused } });
-  api.post(path, async (c) => {
-    const fields = await fieldsOf(c);
-    const { id } = parsed(params, { id: fields.id ?? DERIVED_IDS[kind]?.(fields) ?? randomUUID() });
-    writerOf(c).apply({ op: 'put', kind: own, id, fields });
-    return c.json(found(c, id), 201);
-  });
-}
+    const created = jsonBody(rowSchema.partial({ id: true }));
+    const { 200: reply, ...refused } = jsonReply(rowSchema, 'Safe to repeat with the same id');
+    describe({ ...many, method: 'post', request: created, responses: { 201: reply, ...refused } });
+    api.post(path, async (c) => {
+      const fields = await fieldsOf(c);
+      const { id } = parsed(params, {
+        id: fields.id ?? DERIVED_IDS[kind]?.(fields) ?? randomUUID(),
+      });
+      writerOf(c).apply({ op: 'put', kind: own, id, fields });
+      return c.json(found(c, id), 201);
+    });
+  }
 
   const patch = { params, ...jsonBody(z.object(schema.shape).partial()) };
   describe({ ...one, method: 'patch', request: patch, responses });
@@ -94,7 +96,12 @@ export function addResource(api: Api, services: Services, kind: RecordKind): voi
     return c.json(found(c));
   });
 
-  describe({ ...one, method: 'delete', request: { params }, responses: emptyReply('Gone for good') });
+  describe({
+    ...one,
+    method: 'delete',
+    request: { params },
+    responses: emptyReply('Gone for good'),
+  });
   api.delete(`${path}/:id`, (c) => {
     const id = c.req.param('id') ?? '';
     if (!store.find(c.var.account.id, kind, id)) throw notFound();

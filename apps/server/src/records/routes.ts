@@ -12,7 +12,6 @@ import { createPullHandler } from './pull';
 import { createPushHandler } from './push';
 import { addResource, JSON_TYPE } from './resources';
 
-/** Comes after the other areas, so that a route of theirs such as POST /photos is matched first. */
 export function addRecordRoutes(api: Api, services: Services): void {
   const { push, timeFor } = createPushHandler(services);
   const pull = createPullHandler(services);

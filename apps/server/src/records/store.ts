@@ -22,9 +22,10 @@ export interface StoredRecord {
 function createStore({ $client: sqlite }: Db) {
   const ofKind = 'from records where owner is ? and kind = ?';
   const live = `${ofKind} and body is not null`;
-  const find = sqlite.prepare<unknown[], { seq: number; body: string | null; stamps: string | null }>(
-    `select seq, body, stamps ${ofKind} and id = ?`,
-  );
+  const find = sqlite.prepare<
+    unknown[],
+    { seq: number; body: string | null; stamps: string | null }
+  >(`select seq, body, stamps ${ofKind} and id = ?`);
   const page = sqlite
     .prepare<unknown[], [id: string, body: string]>(
       `select id, body ${live} and id > ? order by id limit ?`,
@@ -65,7 +66,14 @@ function createStore({ $client: sqlite }: Db) {
       const parent = row?.[PARENTS[kind]?.field ?? ''] ?? null;
       store.transaction(() => {
         remove.run(owner, kind, id);
-        insert.run(owner, kind, id, parent, row && JSON.stringify(row), row && JSON.stringify(stamps));
+        insert.run(
+          owner,
+          kind,
+          id,
+          parent,
+          row && JSON.stringify(row),
+          row && JSON.stringify(stamps),
+        );
       });
     },
 
@@ -77,7 +85,12 @@ function createStore({ $client: sqlite }: Db) {
     },
 
     /** The server's own word on a user's record. No rules run, and a missing record stays so. */
-    setFields<K extends RecordKind>(userId: string, kind: K, id: string, fields: Partial<Row<K>>): void {
+    setFields<K extends RecordKind>(
+      userId: string,
+      kind: K,
+      id: string,
+      fields: Partial<Row<K>>,
+    ): void {
       const { row, stamps = {} } = store.find(userId, kind, id) ?? {};
       if (row) store.write(userId, kind, id, { row: { ...row, ...fields }, stamps });
     },

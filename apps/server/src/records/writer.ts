@@ -12,6 +12,7 @@ import {
   PARENTS,
   pickFields,
 } from '@bookbox/schemas';
+import { readAccount } from '../account/users';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { kindRules } from './rules';
@@ -63,7 +64,9 @@ export class RecordWriter {
 
     const serverFields: PropertyKey[] = rules.serverFields ?? [];
     const isBeaten = (field: string) => !onlyIf && (stamps[field] ?? 0) > (stamp ?? Infinity);
-    const won = Object.keys(fields).filter((name) => !serverFields.includes(name) && !isBeaten(name));
+    const won = Object.keys(fields).filter(
+      (name) => !serverFields.includes(name) && !isBeaten(name),
+    );
     if (before && won.length === 0) return;
     const checked = checkPut(kind, id, before, pickFields(fields, won));
     if ('problem' in checked) throw new Refusal(400, 'invalid', checked.problem);
@@ -77,7 +80,10 @@ export class RecordWriter {
     for (const field of onlyIf ? [] : Object.keys(checked.patch)) {
       stamps[field] = Math.max(stamps[field] ?? 0, stamp ?? this.services.now());
     }
-    const row = { ...checked.row, ...(rules.beforeWrite?.(this.context(checked.row, before)) ?? {}) };
+    const row = {
+      ...checked.row,
+      ...(rules.beforeWrite?.(this.context(checked.row, before)) ?? {}),
+    };
     this.store.write(this.account.id, kind, id, { row, stamps });
     rules.afterWrite?.(this.context(row, before));
     if (!before) this.counts[kind] = count;
@@ -108,4 +114,10 @@ export class RecordWriter {
     delete this.counts[kind];
     rulesOf(kind).afterDelete?.(this.context(row, row));
   }
+}
+
+/** Writes a user's records from the server's side, all or none, under the usual rules. */
+export function seedRecords(services: Services, userId: string, changes: readonly Edit[]): void {
+  const writer = new RecordWriter(services, readAccount(services, userId));
+  recordStore(services).transaction(() => changes.forEach((change) => writer.apply(change)));
 }

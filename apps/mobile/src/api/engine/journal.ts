@@ -28,7 +28,7 @@ export interface Journal<Entry> {
 
 function splitText(text: string): string[] {
   const parts: string[] = [];
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     let end = start + PART_LENGTH;
     // Half a surrogate pair would not survive SQLite's UTF-8.
     if ((text.charCodeAt(end) & 0xfc00) === 0xdc00) end += 1;
@@ -102,7 +102,9 @@ export function openJournal<Entry>(
       inTurn(async () => {
         await write(snapshot, true);
         const keys = await storage.keys(partPrefix);
-        await storage.remove(keys.filter((key) => Number(key.slice(partPrefix.length)) < head.first));
+        await storage.remove(
+          keys.filter((key) => Number(key.slice(partPrefix.length)) < head.first),
+        );
       }),
     length: () => head.next - head.first,
     watch: (listener) => storage.watch(headKey, listener),

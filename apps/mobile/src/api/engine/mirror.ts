@@ -1,4 +1,4 @@
-import type { Account, Change, EditBatch } from '@bookbox/schemas';
+import { type Account, type Change, type EditBatch, hasValues } from '@bookbox/schemas';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../../platform/storageTypes';
 import { type Journal, openJournal } from './journal';
@@ -43,6 +43,12 @@ const MAX_JOURNAL_PARTS = 400;
 
 export const EMPTY_MIRROR: MirrorState = { position: undefined, tables: {}, queue: [] };
 
+/** An account that reads the same keeps its identity, so that a pull redraws nothing for it. */
+function keepAccount(old: Position | undefined, position: Position): Position {
+  const isSame = old && hasValues(old.account, position.account);
+  return isSame ? { ...position, account: old.account } : position;
+}
+
 /** An account's records and its queue of edits. Nothing shows in `state` before it is on disk. */
 export class Mirror {
   readonly state: StoreApi<MirrorState> = createStore(() => EMPTY_MIRROR);
@@ -67,7 +73,8 @@ export class Mirror {
         this.tables.confirm(delta);
         for (const rows of Object.values(delta.records)) this.written += rows.length;
       }
-      position = entry.position ?? (reset ? undefined : position);
+      if (entry.position) position = keepAccount(position, entry.position);
+      else if (reset) position = undefined;
       for (const id of settled) {
         this.tables.dequeue(this.queue.get(id)?.changes ?? []);
         this.queue.delete(id);

@@ -35,7 +35,8 @@ export function prepareEdits(changes: readonly Change[], tables: Tables): Edit[]
   // The server deletes a parent's children too; these make them leave the screen before it has.
   for (const kind of OWN_KINDS) {
     const parent = PARENTS[kind];
-    if (!parent || !edits.some((edit) => edit.op === 'delete' && edit.kind === parent.kind)) continue;
+    if (!parent || !edits.some((edit) => edit.op === 'delete' && edit.kind === parent.kind))
+      continue;
     for (const row of tables[kind]?.values() ?? []) {
       const isOrphan = drafts.get(`${parent.kind}/${row[parent.field]}`) === null;
       if (isOrphan) edits.push({ op: 'delete', kind, id: row.id });

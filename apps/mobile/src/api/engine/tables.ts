@@ -60,6 +60,7 @@ class Layers {
 /** Every kind. Each step costs its own size, and `show` one copy of each table that changed. */
 export class LayeredTables {
   private kinds = new Map<string, Layers>();
+  private shown: Tables = {};
 
   private of(kind: string): Layers {
     const layers = this.kinds.get(kind) ?? new Layers();
@@ -108,7 +109,11 @@ export class LayeredTables {
   }
 
   show(): Tables {
-    return Object.fromEntries([...this.kinds].map(([kind, layers]) => [kind, layers.show()]));
+    for (const [kind, layers] of this.kinds) {
+      const before = layers.shown;
+      if (layers.show() !== before) this.shown = { ...this.shown, [kind]: layers.shown };
+    }
+    return this.shown;
   }
 
   confirmedCount(): number {

@@ -1,2 +1,3 @@
 export { common } from './common';
 export { money } from './money';
+export { session } from './session';

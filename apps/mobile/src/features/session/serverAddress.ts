@@ -1,0 +1,13 @@
+import { t } from 'i18next';
+import { z } from 'zod';
+
+/** What was typed, as the base of the API: https unless it says otherwise, and without /app/. */
+export const serverAddressSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .transform((text) => (text.includes('://') ? text : `https://${text}`))
+  .transform((url) => url.replace(/([^/])(\/app(\/.*)?|\/+)$/, '$1'))
+  .refine((url) => /^https?:\/\/([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?$/.test(url), {
+    error: () => t('session:serverInvalid'),
+  });

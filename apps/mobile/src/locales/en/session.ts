@@ -1,0 +1,38 @@
+export const session = {
+  signIn: 'Sign in',
+  tagline: 'Every box, every deadline, every skip.',
+  intro: 'We’ll e-mail you a six-digit code. If you are new, that also makes your account.',
+  email: 'E-mail',
+  server: 'Server address',
+  serverHint: 'Where your Book Box is hosted, such as books.example.com',
+  serverInvalid: 'Enter an address such as books.example.com',
+  sendCode: 'Send code',
+  codeTitle: 'Check your e-mail',
+  code: 'Six-digit code',
+  sent: {
+    smtp: 'We sent a code to {{email}}.',
+    outbox: 'This server sends no mail. The code for {{email}} is printed in its terminal.',
+  },
+  resend: 'Send a new code',
+  resent: 'A new code is on its way. The earlier one no longer works.',
+  changeEmail: 'Use another e-mail',
+  ended:
+    'You were signed out. Your changes are safe on this device, and sync when you sign in again.',
+  signOut: 'Sign out',
+  fetching: 'Fetching your collection',
+  notFetched: 'Your collection could not be fetched',
+  notOpened: 'Your data on this device could not be opened',
+  newerFormat:
+    'It was saved by a newer version of Book Box, and has not been changed. Update the app.',
+  offline: 'Offline — changes will sync',
+  trouble: 'Sync is delayed — changes will sync',
+  notSaved: 'Not saved. {{reason}}',
+  rejected_one: 'A change was refused and has been undone. {{reason}}',
+  rejected_other: '{{count}} changes were refused and have been undone. {{reason}}',
+  errors: {
+    unreachable: 'The server could not be reached. Check your connection and try again.',
+    status: 'The server answered with an error ({{status}}).',
+    strangeReply: 'That is not a reply from a Book Box server.',
+    unknown: 'Something went wrong. Try again.',
+  },
+} as const;
