@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">BookBox</string>
+    <string name="app_name">Book Box</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#09090b</color>
+</resources>
