@@ -5,6 +5,7 @@ import { addStatusRoutes } from './http/status';
 import { addWebApp } from './http/webApp';
 import { addIsbnRoutes } from './isbn/routes';
 import { addRecordRoutes } from './records/routes';
+import { addMembershipRoutes } from './membership/routes';
 import type { Services } from './services';
 
 type Area = (api: Api, services: Services) => void;
@@ -17,4 +18,5 @@ export const signedInAreas: Area[] = [
   addAccountRoutes,
   addRecordRoutes,
   addIsbnRoutes,
+  addMembershipRoutes,
 ];

@@ -27,6 +27,7 @@ const environmentSchema = z.object({
   USER_RATE_LIMIT: wholeNumber(1e9, 'must be a number of requests a minute')
     .refine((limit) => limit > 0, 'must be above zero')
     .default(DEFAULT_LIMITS.requestsPerUserPerMinute),
+  LOCAL_PURCHASES: z.enum(['on', 'off'], 'must be on or off').default('off'),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],
@@ -59,6 +60,8 @@ export interface ServerSettings extends DataPaths {
   mailFrom: string;
   proxyHops: number;
   userRateLimit: number;
+  /** Whether users may grant themselves membership, with no payment. For demos and tests. */
+  localPurchases: boolean;
   logLevel: string;
 }
 
@@ -78,6 +81,7 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     mailFrom: data.MAIL_FROM,
     proxyHops: data.PROXY_HOPS,
     userRateLimit: data.USER_RATE_LIMIT,
+    localPurchases: data.LOCAL_PURCHASES === 'on',
     logLevel: data.LOG_LEVEL,
   };
 }

@@ -1,5 +1,6 @@
 export * from './import';
 export * from './library';
+export * from './membership';
 export * from './money';
 export * from './time/calendar';
 export * from './time/zones';

@@ -21,6 +21,7 @@ export const PARENTS: Partial<Record<RecordKind, { kind: OwnKind; field: string 
 export const DERIVED_IDS: Partial<Record<RecordKind, (fields: AnyFields) => string>> = {
   settings: () => SETTINGS_ID,
   cycles: ({ subscriptionId, month }) => cycleId(String(subscriptionId), String(month)),
+  reviews: ({ subscriptionId }) => String(subscriptionId),
 };
 
 const RECORD_LIMITS: Partial<Record<OwnKind, number>> = {

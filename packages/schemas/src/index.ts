@@ -5,6 +5,7 @@ export * from './changes';
 export * from './community';
 export * from './library';
 export * from './lookup';
+export * from './membership';
 export * from './numbering';
 export * from './photos';
 export * from './policy';

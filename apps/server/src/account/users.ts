@@ -1,14 +1,14 @@
+import { isMemberAt } from '@bookbox/rules';
 import type { Account } from '@bookbox/schemas';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { type UserRow, users } from '../db/schema/users';
 import { signedOut } from '../http/refusal';
-import { DAY } from '../limits';
 import type { Services } from '../services';
 
 export function toAccount(user: UserRow, now: number): Account {
   const { id, email, role, memberUntil, createdAt } = user;
-  const isMember = memberUntil !== null && now < Date.parse(memberUntil) + DAY;
+  const isMember = isMemberAt(memberUntil, now);
   return { id, email, role, isMember, memberUntil, createdAt };
 }
 
