@@ -50,7 +50,7 @@ CREATE TABLE `records` (
 CREATE UNIQUE INDEX `records_by_id` ON `records` (`owner`,`kind`,`id`);--> statement-breakpoint
 CREATE INDEX `records_by_seq` ON `records` (`owner`);--> statement-breakpoint
 CREATE INDEX `records_by_parent` ON `records` (`owner`,`kind`,`parent`,`id`) WHERE body is not null;--> statement-breakpoint
-CREATE INDEX `records_by_isbn` ON `records` (`owner`,body ->> 'isbn') WHERE kind = 'editions';--> statement-breakpoint
+CREATE INDEX `records_by_isbn` ON `records` (`owner`,body ->> 'isbn') WHERE body ->> 'isbn' is not null;--> statement-breakpoint
 CREATE TABLE `runs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`last_seq` integer

@@ -22,7 +22,8 @@ export function signedInOnly(services: Services): Guard {
     .select(getTableColumns(users))
     .from(deviceSessions)
     .innerJoin(users, eq(users.id, deviceSessions.userId))
-    .where(eq(deviceSessions.id, sql.placeholder('sessionId')))
+    // Without the unary plus, SQLite plans the join again for each value, at three times the cost.
+    .where(eq(deviceSessions.id, sql`+${sql.placeholder('sessionId')}`))
     .prepare();
 
   return async (c, next) => {

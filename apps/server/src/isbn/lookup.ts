@@ -12,8 +12,9 @@ export function createIsbnLookup(db: Db): (userId: string, isbn: string) => Isbn
     .where(
       and(
         eq(records.owner, sql.placeholder('userId')),
+        sql`kind = 'editions'`,
         // Spelled as in the index records_by_isbn, or SQLite would not use it.
-        sql`kind = 'editions' and body ->> 'isbn' = ${sql.placeholder('isbn')}`,
+        sql`body ->> 'isbn' = ${sql.placeholder('isbn')}`,
         // A scan that is waiting for this very look-up has no title yet.
         sql`body ->> 'title' != ''`,
       ),

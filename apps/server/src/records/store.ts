@@ -26,9 +26,10 @@ function createStore({ $client: sqlite }: Db) {
     unknown[],
     { seq: number; body: string | null; stamps: string | null }
   >(`select seq, body, stamps ${ofKind} and id = ?`);
+  // A unary plus keeps SQLite from planning the query again for each value.
   const page = sqlite
     .prepare<unknown[], [id: string, body: string]>(
-      `select id, body ${live} and id > ? order by id limit ?`,
+      `select id, body ${live} and id > +? order by id limit +?`,
     )
     .raw();
   const children = sqlite.prepare<unknown[], string>(`select body ${live} and parent = ?`).pluck();

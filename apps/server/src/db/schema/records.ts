@@ -34,7 +34,7 @@ export const records = sqliteTable(
       .where(sql`body is not null`),
     index('records_by_isbn')
       .on(table.owner, sql`body ->> 'isbn'`)
-      .where(sql`kind = 'editions'`),
+      .where(sql`body ->> 'isbn' is not null`),
   ],
 );
 
