@@ -1,11 +1,13 @@
 import { addAccountRoutes } from './account/routes';
 import { addSignInRoutes } from './auth/routes';
+import { openCatalog } from './catalog/open';
 import type { Api } from './http/api';
 import { addStatusRoutes } from './http/status';
 import { addWebApp } from './http/webApp';
 import { addIsbnRoutes } from './isbn/routes';
 import { addRecordRoutes } from './records/routes';
 import { addMembershipRoutes } from './membership/routes';
+import { addModerationRoutes } from './moderation/routes';
 import type { Services } from './services';
 
 type Area = (api: Api, services: Services) => void;
@@ -19,4 +21,6 @@ export const signedInAreas: Area[] = [
   addRecordRoutes,
   addIsbnRoutes,
   addMembershipRoutes,
+  openCatalog,
+  addModerationRoutes,
 ];

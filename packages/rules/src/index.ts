@@ -1,3 +1,4 @@
+export * from './community';
 export * from './import';
 export * from './library';
 export * from './membership';

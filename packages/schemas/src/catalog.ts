@@ -22,6 +22,8 @@ export const boxSchema = z.object({
   waitCount: z.int().default(0),
 });
 
+export const MAX_SOURCES = 10;
+
 /** A null cadence or billing day is unknown, or differs by subscriber: the user is asked. */
 export const planSchema = z.object({
   boxId: idSchema,
@@ -35,7 +37,7 @@ export const planSchema = z.object({
   policy: policySchema.default({}),
   /** Oldest first. Each policy holds for the cycles that had closed by `until`. */
   pastPolicies: z.array(z.object({ until: instantSchema, policy: policySchema })).default([]),
-  sources: z.array(httpsUrlSchema).max(10).default([]),
+  sources: z.array(httpsUrlSchema).max(MAX_SOURCES).default([]),
   note: optionalTextSchema(TEXT_LIMITS.note).default(''),
 });
 
@@ -53,10 +55,15 @@ export const revealSchema = z.object({
   spoiler: z.boolean().default(true),
 });
 
-export const saleEventSchema = z.object({
-  name: textSchema(),
-  kind: z.enum(['drop', 'warehouse_sale']),
-  startsAt: instantSchema,
-  endsAt: instantSchema.nullable().default(null),
-  url: httpsUrlSchema,
-});
+export const saleEventSchema = z
+  .object({
+    name: textSchema(),
+    kind: z.enum(['drop', 'warehouse_sale']),
+    startsAt: instantSchema,
+    endsAt: instantSchema.nullable().default(null),
+    url: httpsUrlSchema,
+  })
+  .refine(({ startsAt, endsAt }) => !endsAt || Date.parse(endsAt) > Date.parse(startsAt), {
+    path: ['endsAt'],
+    message: 'It has to end after it starts',
+  });

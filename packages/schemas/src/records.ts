@@ -4,6 +4,7 @@ import { boxSchema, planSchema, revealSchema, saleEventSchema } from './catalog'
 import { waitlistSchema, watchSchema } from './community';
 import { copySchema, editionSchema, seriesSchema, shelfSchema } from './library';
 import { photoSchema } from './photos';
+import { proposalSchema } from './proposals';
 import { preorderSchema, reviewSchema } from './spending';
 import { cycleSchema, subscriptionSchema } from './subscriptions';
 
@@ -21,6 +22,7 @@ export const ownSchemas = {
   reviews: reviewSchema,
   watches: watchSchema,
   waitlists: waitlistSchema,
+  proposals: proposalSchema,
 };
 
 /** The approved catalog, which every device mirrors and only moderation changes. */
@@ -52,6 +54,7 @@ export type Preorder = Row<'preorders'>;
 export type Review = Row<'reviews'>;
 export type Watch = Row<'watches'>;
 export type Waitlist = Row<'waitlists'>;
+export type Proposal = Row<'proposals'>;
 export type Box = Row<'boxes'>;
 export type Plan = Row<'plans'>;
 export type Reveal = Row<'reveals'>;

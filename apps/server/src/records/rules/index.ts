@@ -1,4 +1,6 @@
 import type { OwnKind } from '@bookbox/schemas';
+import { proposalRules } from '../../catalog/proposals';
+import { waitlistRules } from '../../catalog/waits';
 import { shelfRules } from './shelves';
 import type { KindRules } from './types';
 
@@ -6,5 +8,7 @@ import type { KindRules } from './types';
 // prettier-ignore
 export const kindRules: { [K in OwnKind]?: KindRules<K> } = {
   reviews: { membersOnly: true },
+  proposals: proposalRules,
   shelves: shelfRules,
+  waitlists: waitlistRules,
 };

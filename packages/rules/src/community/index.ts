@@ -1,0 +1,2 @@
+export * from './planEdits';
+export * from './waits';
