@@ -1,2 +1,5 @@
+export * from './forms';
 export * from './planEdits';
+export * from './reveals';
+export * from './sales';
 export * from './waits';

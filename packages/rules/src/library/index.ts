@@ -4,6 +4,7 @@ export * from './boxChoices';
 export * from './browse';
 export * from './copyChanges';
 export * from './duplicates';
+export * from './exportCsv';
 export * from './foldText';
 export * from './forms';
 export * from './isbn';
