@@ -1,4 +1,4 @@
-import type { TokenVault } from './keychain';
+import type { TokenVault } from './keychain.types';
 
 export const tokenVault: TokenVault = {
   usesCookie: true,

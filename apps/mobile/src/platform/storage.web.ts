@@ -1,5 +1,5 @@
 import { openDB } from 'idb';
-import type { KeyValueStorage } from './storageTypes';
+import type { KeyValueStorage } from './storage.types';
 
 // AsyncStorage's web build cannot read and write in one transaction, which tabs need to take turns.
 const TABLE = 'entries';

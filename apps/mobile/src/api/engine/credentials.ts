@@ -1,6 +1,6 @@
 import { type Tokens, tokensSchema } from '@bookbox/schemas';
 import { type AxiosInstance, CanceledError, type InternalAxiosRequestConfig } from 'axios';
-import type { TokenVault } from '../../platform/keychain';
+import type { TokenVault } from '../../platform/keychain.types';
 import { apiStatus, isFinalRefusal } from './failures';
 
 export interface Identity {

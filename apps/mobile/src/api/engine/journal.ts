@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../platform/storageTypes';
+import type { KeyValueStorage } from '../../platform/storage.types';
 
 /** Raise it when a stored entry changes shape, and convert older ones when they are read. */
 export const DEVICE_FORMAT = 1;

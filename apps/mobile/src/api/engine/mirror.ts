@@ -1,6 +1,6 @@
 import { type Account, type Change, type EditBatch, hasValues } from '@bookbox/schemas';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { KeyValueStorage } from '../../platform/storageTypes';
+import type { KeyValueStorage } from '../../platform/storage.types';
 import { type Journal, openJournal } from './journal';
 import { prepareEdits, runsOf } from './prepare';
 import { type Delta, LayeredTables, type Tables } from './tables';

@@ -70,7 +70,11 @@ export class Syncer {
       do {
         this.isWanted = false;
         await this.mirror.journal.catchUp();
-        await this.push();
+        await this.push().catch(async (error) => {
+          // A server that cannot take edits, as when its disk is full, may still have news.
+          await this.pull();
+          throw error;
+        });
         if (!(await this.pull())) this.isWanted = true;
         if (this.failures > 0) this.state.setState({ failure: undefined });
         this.failures = 0;
