@@ -42,3 +42,12 @@ export function closingLabel(
 ): string {
   return instantLabel(timeLabel(closesAt, zone) === '00:00' ? closesAt - 1 : closesAt, zone, style);
 }
+
+/** A day of the month: "3rd". */
+export function ordinalLabel(day: number): string {
+  return moment.localeData().ordinal(day);
+}
+
+export function zoneLabel(zone: string): string {
+  return zone.replace(/_/g, ' ');
+}

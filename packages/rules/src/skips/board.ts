@@ -29,7 +29,11 @@ export interface DecisionBoard {
 
 /** The box's portal was opened, and the user has not said whether they skipped. */
 export function isUnconfirmed(cycle: Cycle): boolean {
-  return cycle.decision === 'undecided' && cycle.record?.skipStartedAt != null;
+  return cycle.record?.skipStartedAt != null && cycle.decision !== 'skip';
+}
+
+export function awaitsAnswer(cycle: Cycle): boolean {
+  return cycle.decision === 'undecided' || isUnconfirmed(cycle);
 }
 
 export function cycleIn(box: BoxState, month: string): Cycle | undefined {
@@ -44,18 +48,22 @@ export function cyclesIn(boxes: readonly BoxState[], month: string): BoxCycle[] 
 }
 
 /** An unconfirmed skip stays in sight even before its window opens. */
-function listedCycles(box: BoxState): Cycle[] {
-  const early = box.cycles.filter(
-    (c) => isUnconfirmed(c) && !box.open.includes(c) && !box.missed.includes(c),
+function listedCycles(box: BoxState, now: number): Cycle[] {
+  return box.cycles.filter(
+    (cycle) => cycle.closesAt > now && (box.open.includes(cycle) || isUnconfirmed(cycle)),
   );
-  return [...box.open, ...early];
+}
+
+/** Closed cycles of which it is not known whether they were skipped, oldest first. */
+export function unansweredCycles(box: BoxState, now: number): Cycle[] {
+  return box.cycles.filter((cycle) => cycle.closesAt <= now && awaitsAnswer(cycle));
 }
 
 /** How many cycles wait for an answer, missed ones included. */
-export function countToAnswer(boxes: readonly BoxState[]): number {
-  const undecided = (box: BoxState): number =>
-    listedCycles(box).filter((c) => c.decision === 'undecided').length;
-  return boxes.reduce((count, box) => count + undecided(box) + box.missed.length, 0);
+export function countToAnswer(boxes: readonly BoxState[], now: number): number {
+  const waiting = (box: BoxState): number =>
+    listedCycles(box, now).filter(awaitsAnswer).length + unansweredCycles(box, now).length;
+  return boxes.reduce((count, box) => count + waiting(box), 0);
 }
 
 export interface TimeLeft {
@@ -83,9 +91,9 @@ export function decisionBoard(boxes: readonly BoxState[], clock: Clock): Decisio
     return first < second ? -1 : 1;
   };
   const listed = boxes
-    .flatMap((box) => listedCycles(box).map((cycle) => ({ box, cycle })))
+    .flatMap((box) => listedCycles(box, clock.now).map((cycle) => ({ box, cycle })))
     .sort((a, b) => a.cycle.closesAt - b.cycle.closesAt || byName(a, b));
-  const undecided = listed.filter(({ cycle }) => cycle.decision === 'undecided');
+  const undecided = listed.filter(({ cycle }) => awaitsAnswer(cycle));
   return {
     months: [...new Set(listed.map(({ cycle }) => cycle.month))].map((month) => ({
       month,
@@ -93,7 +101,7 @@ export function decisionBoard(boxes: readonly BoxState[], clock: Clock): Decisio
       all: cyclesIn(boxes, month),
     })),
     missed: boxes
-      .flatMap((box) => box.missed.map((cycle) => ({ box, cycle })))
+      .flatMap((box) => unansweredCycles(box, clock.now).map((cycle) => ({ box, cycle })))
       .sort((a, b) => b.cycle.closesAt - a.cycle.closesAt || byName(a, b)),
     open: listed.length,
     undecided: undecided.length,

@@ -44,6 +44,26 @@ export function cycleDates(month: string, terms: Terms, userZone: string): Cycle
   };
 }
 
+/** The next deadlines that these terms would give, for a preview while they are typed. */
+export function comingDeadlines(
+  firstMonth: string,
+  cadence: Cadence,
+  terms: Terms,
+  clock: Clock,
+  count: number,
+): (CycleDates & { month: string })[] {
+  const coming = [];
+  for (
+    let month = firstMonth;
+    coming.length < count;
+    month = addMonths(month, CADENCE_MONTHS[cadence])
+  ) {
+    const dates = cycleDates(month, terms, clock.zone);
+    if (dates.closesAt > clock.now) coming.push({ ...dates, month });
+  }
+  return coming;
+}
+
 /** The terms that a cycle closed under, or today's if it had not closed when they last changed. */
 export function termsFor(month: string, history: TermsHistory, userZone: string): Terms {
   return (

@@ -1,7 +1,8 @@
 import type { Plan, SkipPolicy, Subscription } from '@bookbox/schemas';
 
-const hasDeadline = (policy: SkipPolicy): boolean =>
-  policy.deadlineDay !== undefined || policy.daysBeforeCharge !== undefined;
+export function hasDeadline(policy: SkipPolicy): boolean {
+  return policy.deadlineDay !== undefined || policy.daysBeforeCharge !== undefined;
+}
 
 /** The catalog's policy with a subscriber's own values on top. */
 export function withOverrides(catalog: SkipPolicy, overrides: SkipPolicy): SkipPolicy {
@@ -15,10 +16,29 @@ export function withOverrides(catalog: SkipPolicy, overrides: SkipPolicy): SkipP
   return { ...policy, ...overrides };
 }
 
+/** What stands for "no such rule" when a subscriber takes one of the catalog's away. */
+const CLEARED: SkipPolicy = {
+  target: '',
+  windowOpenDay: null,
+  timeZone: null,
+  yearBasis: 'rolling',
+  noSkipUntil: null,
+  cancelAfterSkips: null,
+  cancelCounts: null,
+  losesEarlyAccessOnSkip: false,
+  firstBoxUnskippable: false,
+  boxMonthOffset: 0,
+};
+
 /** The fewest overrides that turn the catalog's policy into this one. */
 export function overridesFor(catalog: SkipPolicy, wanted: SkipPolicy): SkipPolicy {
+  const cleared = Object.entries(CLEARED).filter(
+    ([field]) => field in catalog && !(field in wanted),
+  );
   const overrides: SkipPolicy = Object.fromEntries(
-    Object.entries(wanted).filter(([field, value]) => value !== catalog[field as keyof SkipPolicy]),
+    [...cleared, ...Object.entries(wanted)].filter(
+      ([field, value]) => value !== catalog[field as keyof SkipPolicy],
+    ),
   );
   // A method and its target only make sense together.
   if (overrides.target !== undefined && wanted.method) overrides.method = wanted.method;

@@ -1,3 +1,4 @@
 export { common } from './common';
 export { money } from './money';
 export { session } from './session';
+export { policy } from './policy';
