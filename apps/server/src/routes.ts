@@ -5,6 +5,7 @@ import type { Api } from './http/api';
 import { addStatusRoutes } from './http/status';
 import { addWebApp } from './http/webApp';
 import { addIsbnRoutes } from './isbn/routes';
+import { addPhotoRoutes } from './photos/routes';
 import { addRecordRoutes } from './records/routes';
 import { addMembershipRoutes } from './membership/routes';
 import { addModerationRoutes } from './moderation/routes';
@@ -18,6 +19,7 @@ export const publicAreas: Area[] = [addStatusRoutes, addWebApp, addSignInRoutes]
 // prettier-ignore
 export const signedInAreas: Area[] = [
   addAccountRoutes,
+  addPhotoRoutes,
   addRecordRoutes,
   addIsbnRoutes,
   addMembershipRoutes,

@@ -5,6 +5,7 @@ import { type Db, openDatabase } from './db/open';
 import { DEFAULT_LIMITS, type Limits } from './limits';
 import { createMailer, type Mailer } from './mail/mailer';
 import { isSystemError, OperatorError } from './operatorError';
+import { folderStorage, type PhotoStorage } from './photos/storage';
 import type { ServerSettings } from './settings';
 
 /** Everything that the routes need from outside, so that tests can replace any of it. */
@@ -13,6 +14,7 @@ export interface Services {
   /** Milliseconds since the epoch. */
   now(): number;
   mailer: Mailer;
+  photoStorage: PhotoStorage;
   settings: ServerSettings;
   limits: Limits;
   log: Logger;
@@ -34,6 +36,7 @@ export function openServices(settings: ServerSettings): Services {
       db: openDatabase(settings.databaseFile),
       now: Date.now,
       mailer: createMailer(settings),
+      photoStorage: folderStorage(settings.photosDir),
       settings,
       limits: { ...DEFAULT_LIMITS, requestsPerUserPerMinute: settings.userRateLimit },
       log: createLog(settings),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { photoItemSchema } from './photos';
 import { catalogEditionSchema, proposalSchema } from './proposals';
 
 export const proposalItemSchema = z.object({
@@ -14,7 +15,7 @@ export const proposalItemSchema = z.object({
 export type ProposalItem = z.output<typeof proposalItemSchema>;
 
 /** One member for each of the server's queue sources. */
-export const queueItemSchema = z.discriminatedUnion('kind', [proposalItemSchema]);
+export const queueItemSchema = z.discriminatedUnion('kind', [proposalItemSchema, photoItemSchema]);
 export type QueueItem = z.output<typeof queueItemSchema>;
 
 export const moderationQueueSchema = z.object({

@@ -10,6 +10,7 @@ import { openDatabase } from '../../src/db/open';
 import { listen, type Listening } from '../../src/http/listen';
 import { DEFAULT_LIMITS, type Limits } from '../../src/limits';
 import type { Letter } from '../../src/mail/mailer';
+import { folderStorage } from '../../src/photos/storage';
 import type { Services } from '../../src/services';
 import { parseSettings } from '../../src/settings';
 import { createCaller } from './caller';
@@ -35,11 +36,13 @@ export function createTestServer(options: TestServerOptions = {}) {
   const mail: Letter[] = [];
   const logs: string[] = [];
   const dataDir = mkdtempSync(join(tmpdir(), 'bookbox-test-'));
+  const settings = parseSettings({ DATA_DIR: dataDir, PORT: '0', ...options.env });
   const services: Services = {
     db: options.services?.db ?? openDatabase(':memory:'),
     now: clock.now,
     mailer: { delivery: 'smtp', send: async (letter) => void mail.push(letter) },
-    settings: parseSettings({ DATA_DIR: dataDir, PORT: '0', ...options.env }),
+    photoStorage: folderStorage(settings.photosDir),
+    settings,
     limits: { ...DEFAULT_LIMITS, ...options.limits },
     log: pino({ level: 'debug' }, { write: (line) => void logs.push(line) }),
     secret: randomBytes(32),

@@ -1,6 +1,7 @@
 import type { OwnKind } from '@bookbox/schemas';
 import { proposalRules } from '../../catalog/proposals';
 import { waitlistRules } from '../../catalog/waits';
+import { photographedCopyRules, photographedEditionRules, photoRules } from '../../photos/rules';
 import { shelfRules } from './shelves';
 import type { KindRules } from './types';
 
@@ -10,5 +11,8 @@ export const kindRules: { [K in OwnKind]?: KindRules<K> } = {
   reviews: { membersOnly: true },
   proposals: proposalRules,
   shelves: shelfRules,
+  photos: photoRules,
+  copies: photographedCopyRules,
+  editions: photographedEditionRules,
   waitlists: waitlistRules,
 };
