@@ -82,3 +82,14 @@ export const overlayColours = {
   ink: '#ffffff',
   found: '#62d99a',
 } as const;
+
+/** A book without a photo is drawn in a hue that its title always gives. */
+export function coverColours(title: string): { top: string; middle: string; bottom: string } {
+  let hue = 0;
+  for (let at = 0; at < title.length; at++) hue = (hue * 31 + title.charCodeAt(at)) % 359;
+  return {
+    top: `hsl(${hue}, 42%, 28%)`,
+    middle: `hsl(${hue}, 36%, 17%)`,
+    bottom: `hsl(${(hue + 30) % 360}, 30%, 9%)`,
+  };
+}

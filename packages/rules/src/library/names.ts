@@ -1,4 +1,5 @@
 import type { Change, Fields } from '@bookbox/schemas';
+import { perRecord } from './books';
 import { foldText } from './foldText';
 
 interface Named {
@@ -16,11 +17,18 @@ export function findByName<Row extends Named>(rows: readonly Row[], name: string
   return rows.find((row) => sameNameKey(row.name) === key);
 }
 
+const foldedName = perRecord(({ name }: Named) => foldText(name));
+
 export function sortByName<Row extends Named>(rows: readonly Row[]): Row[] {
-  return rows
-    .map((row) => ({ row, key: foldText(row.name) }))
-    .sort((a, b) => compareKeys(a.key, b.key))
-    .map(({ row }) => row);
+  return [...rows].sort((a, b) => compareKeys(foldedName(a), foldedName(b)));
+}
+
+/** A few names that contain what has been typed, until it is one of them. */
+export function suggestNames(rows: readonly Named[], typed: string): string[] {
+  const wanted = foldText(typed);
+  if (!wanted || rows.some(({ name }) => name === typed)) return [];
+  const found = rows.filter((row) => foldedName(row).includes(wanted));
+  return found.slice(0, 3).map(({ name }) => name);
 }
 
 export function compareKeys(a: string, b: string): number {

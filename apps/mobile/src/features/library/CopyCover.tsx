@@ -1,0 +1,11 @@
+import type { Book } from '@bookbox/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BookCover, type BookCoverProps } from './BookCover';
+import { titleLabel } from './bookLabels';
+
+/** The cover of one of the user's copies, wherever it is shown. */
+export function CopyCover({ book, ...cover }: { book: Book } & Omit<BookCoverProps, 'title'>): ReactElement {
+  const { t } = useTranslation('library');
+  return <BookCover {...cover} title={titleLabel(book.edition, t)} />;
+}

@@ -1,0 +1,46 @@
+import { type DuplicateMatch, duplicateVerdict } from '@bookbox/rules';
+import type { TFunction } from 'i18next';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { Notice } from '../../components/Notice';
+import { Txt } from '../../components/Txt';
+import { BookLine } from './BookLine';
+import { importedLabel } from './bookLabels';
+
+const MOST_LISTED = 3;
+
+/** The warning in one line, or null when nothing matches. */
+export function duplicateHeadline(matches: readonly DuplicateMatch[], t: TFunction<'library'>): string | null {
+  const verdict = duplicateVerdict(matches);
+  if (!verdict) return null;
+  if (verdict.kind === 'imported') return importedLabel(verdict.status, t);
+  return t(`duplicate.${verdict.kind}`, { count: verdict.count });
+}
+
+export function matchNote({ copy, reason }: DuplicateMatch, t: TFunction<'library'>): string {
+  const why = t(reason === 'other_edition' ? 'duplicate.otherReason' : `duplicate.${reason}`);
+  return copy.owned ? why : `${why} · ${t('imported.short')}`;
+}
+
+/** The copies that a book would repeat, with their badges. Draws nothing when there are none. */
+export function DuplicateWarning({ matches }: { matches: readonly DuplicateMatch[] }): ReactElement | null {
+  const { t } = useTranslation('library');
+  const headline = duplicateHeadline(matches, t);
+  useEffect(() => {
+    if (headline) AccessibilityInfo.announceForAccessibility(headline);
+  }, [headline]);
+  if (!headline) return null;
+
+  const tone = duplicateVerdict(matches)?.kind === 'owned' ? 'caution' : 'note';
+  return (
+    <Notice tone={tone} title={headline} testID="duplicate-warning">
+      {matches.slice(0, MOST_LISTED).map((match) => (
+        <BookLine key={match.copy.id} book={match} note={matchNote(match, t)} />
+      ))}
+      {matches.length > MOST_LISTED && (
+        <Txt type="small">{t('duplicate.more', { count: matches.length - MOST_LISTED })}</Txt>
+      )}
+    </Notice>
+  );
+}

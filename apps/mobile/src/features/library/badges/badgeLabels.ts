@@ -1,0 +1,37 @@
+import { BADGE_KINDS, type BadgeKind, hasBadge } from '@bookbox/rules';
+import { type Badges, readNumbering } from '@bookbox/schemas';
+import type { TFunction } from 'i18next';
+
+type Translate = TFunction<'library'>;
+
+function numberedLabel(written: string, t: Translate, spoken: boolean): string {
+  const numbering = readNumbering(written);
+  if (!numbering) return t('badges.numbered');
+  if (numbering.form === 'text') return t('badges.numberedAs', { number: numbering.text });
+
+  const { run } = numbering;
+  const mark = numbering.form === 'letter' ? numbering.letter : numbering.number;
+  // A screen reader would say "42/500" as a fraction or a date.
+  const inRun = spoken ? t('badges.spokenRun', { number: mark, run }) : `${mark}/${run}`;
+  const number = run === null ? mark : inRun;
+  return numbering.form === 'letter' ? t('badges.letter', { letter: number }) : t('badges.numberedAs', { number });
+}
+
+export function badgeLabel(badges: Badges, kind: BadgeKind, t: Translate, spoken = false): string {
+  if (kind === 'numbered') return numberedLabel(badges.numbered ?? '', t, spoken);
+  const { signedKind, edgeKind } = badges;
+  const badge = t(`badges.${kind}`);
+  const detail =
+    kind === 'signed'
+      ? signedKind && t(`badges.signedKinds.${signedKind}`)
+      : edgeKind && t(`badges.edgeKinds.${edgeKind}`);
+  if (!detail) return badge;
+  return spoken ? `${badge} (${detail})` : t('badges.withKind', { badge, kind: detail });
+}
+
+/** All of a copy's badges, as a screen reader says them. */
+export function spokenBadges(badges: Badges, t: Translate): string {
+  return BADGE_KINDS.filter((kind) => hasBadge(badges, kind))
+    .map((kind) => badgeLabel(badges, kind, t, true))
+    .join(', ');
+}

@@ -1,0 +1,37 @@
+import {
+  type Book,
+  type BookQuery,
+  type DuplicateMatch,
+  findDuplicates,
+  indexDuplicates,
+  joinBooks,
+  perRecord,
+} from '@bookbox/rules';
+import type { Copy, Edition } from '@bookbox/schemas';
+import { useMemo } from 'react';
+import { readRecordMap, readRecords, useRecordMap, useRecords } from '../../api/records';
+
+// Shared by every screen, and rebuilt only when a copy or an edition changes.
+const booksOf = perRecord((copies: readonly Copy[]) =>
+  perRecord((editions: ReadonlyMap<string, Edition>) => joinBooks(copies, editions)),
+);
+const indexOf = perRecord(indexDuplicates);
+
+export function useBooks(): readonly Book[] {
+  return booksOf(useRecords('copies'))(useRecordMap('editions'));
+}
+
+export function readBooks(): readonly Book[] {
+  return booksOf(readRecords('copies'))(readRecordMap('editions'));
+}
+
+/** The copies that this book would repeat, other than the one being edited. */
+export function useDuplicates(query: BookQuery, exceptCopyId?: string): DuplicateMatch[] {
+  const books = useBooks();
+  const { isbn, title, author, boxId, boxName } = query;
+  return useMemo(() => {
+    if (!isbn && !title) return [];
+    const matches = findDuplicates(indexOf(books), { isbn, title, author, boxId, boxName });
+    return matches.filter(({ copy }) => copy.id !== exceptCopyId);
+  }, [books, isbn, title, author, boxId, boxName, exceptCopyId]);
+}
