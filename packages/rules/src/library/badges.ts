@@ -38,10 +38,3 @@ export function badgeChange(copy: Copy, fields: Partial<Badges>): Change {
     fields: claims ? { ...fields, owned: true } : fields,
   };
 }
-
-/** Switches a badge on many copies. Those that have it already keep their own kind or number. */
-export function bulkBadgeChanges(copies: readonly Copy[], kind: BadgeKind, on: boolean): Change[] {
-  return copies
-    .filter((copy) => hasBadge(copy, kind) !== on)
-    .map((copy) => badgeChange(copy, switchBadge(kind, on)));
-}

@@ -70,30 +70,3 @@ export function removeCopyChanges(
     ...[...editionIds].map((id): Change => ({ op: 'delete', kind: 'editions', id })),
   ];
 }
-
-/** Puts copies on a shelf, or takes them off it. */
-export function shelveChanges(copies: readonly Copy[], shelfId: string, on: boolean): Change[] {
-  return copies
-    .filter(({ shelfIds }) => shelfIds.includes(shelfId) !== on)
-    .map(({ id, shelfIds }) => ({
-      op: 'put',
-      kind: 'copies',
-      id,
-      fields: {
-        shelfIds: on ? [...shelfIds, shelfId] : shelfIds.filter((other) => other !== shelfId),
-      },
-    }));
-}
-
-/** The changes that put back what these ones, not yet saved, will overwrite on the copies. */
-export function revertCopyChanges(
-  changes: readonly Change[],
-  copies: ReadonlyMap<string, Copy>,
-): Change[] {
-  return changes.flatMap((change): Change[] => {
-    const copy = copies.get(change.id);
-    if (change.op !== 'put' || change.kind !== 'copies' || !copy) return [];
-    const names = Object.keys(change.fields) as (keyof Fields<'copies'>)[];
-    return [{ ...change, fields: Object.fromEntries(names.map((name) => [name, copy[name]])) }];
-  });
-}

@@ -2,6 +2,7 @@ export * from './badges';
 export * from './books';
 export * from './boxChoices';
 export * from './browse';
+export * from './bulkEdit';
 export * from './copyChanges';
 export * from './duplicates';
 export * from './exportCsv';

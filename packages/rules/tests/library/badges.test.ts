@@ -1,6 +1,6 @@
 import { numberingSchema, readNumbering } from '@bookbox/schemas';
 import { expect, test } from 'vitest';
-import { bulkBadgeChanges, revertCopyChanges } from '../../src';
+import { bulkEditChanges } from '../../src';
 import { memoryLibrary } from './records';
 
 test.each([
@@ -25,17 +25,24 @@ test('a bulk badge keeps the numbers already recorded, and marks imported rows a
   const { add, save, records } = memoryLibrary();
   add({ title: 'A' }, { numbered: '42/500' });
   add({ title: 'B' }, { owned: false });
-  save(bulkBadgeChanges(records.copies, 'numbered', true));
+  save(bulkEditChanges(records.copies, { badges: { numbered: true } }).changes);
   expect(records.copies).toMatchObject([{ numbered: '42/500' }, { numbered: '', owned: true }]);
 });
 
 test('undoing a bulk removal brings each kind back', () => {
   const { add, save, records } = memoryLibrary();
   const copy = add({ title: 'A' }, { signed: true, signedKind: 'bookplate' });
-  const changes = bulkBadgeChanges(records.copies, 'signed', false);
-  const undo = revertCopyChanges(changes, new Map([[copy.id, copy]]));
+  const { changes, undo } = bulkEditChanges(records.copies, { badges: { signed: false } });
   save(changes);
   expect(records.copies[0]).toMatchObject({ signed: false, signedKind: null });
   save(undo);
   expect(records.copies).toEqual([copy]);
+});
+
+test('a bulk edit changes only the copies and fields that differ', () => {
+  const { add, records } = memoryLibrary();
+  const { id } = add({ title: 'A' }, { shelfIds: ['low', 'gifts'] });
+  add({ title: 'B' }, { shelfIds: ['top'] });
+  const edit = { shelves: { top: true, low: false }, fields: { edgeKind: 'gilded' } } as const;
+  expect(bulkEditChanges(records.copies, edit).changes).toEqual([{ op: 'put', kind: 'copies', id, fields: { shelfIds: ['gifts', 'top'] } }]);
 });

@@ -1,0 +1,83 @@
+import { corners, space } from '@bookbox/design';
+import type { Book } from '@bookbox/rules';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Glyph } from '../../../components/Glyph';
+import { Touch } from '../../../components/Touch';
+import { Txt } from '../../../components/Txt';
+import { themed } from '../../../theme/palette';
+import { spokenBadges } from '../badges/badgeLabels';
+import { BadgeRow } from '../badges/BadgeRow';
+import { titleLabel } from '../bookLabels';
+import { BookLine } from '../BookLine';
+import { CopyCover } from '../CopyCover';
+
+interface Props {
+  book: Book;
+  isTile: boolean;
+  /** Undefined unless copies are being selected. */
+  selected?: boolean;
+  onPress(copyId: string): void;
+  onLongPress(copyId: string): void;
+}
+
+/** Half the gap between two tiles. */
+export const ITEM_INSET = 6;
+
+export const BookItem = memo(function BookItem({ book, isTile, selected, onPress, onLongPress }: Props): ReactElement {
+  const { t } = useTranslation('library');
+  const styles = useStyles();
+  const { copy, edition } = book;
+  const title = titleLabel(edition, t);
+  const note = [copy.read && t('read'), !copy.owned && t('imported.short')].filter(Boolean).join(' · ');
+  const spoken = [title, edition.author, edition.boxName, spokenBadges(copy, t), note];
+  return (
+    <Touch
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      testID="book"
+      onPress={() => onPress(copy.id)}
+      onLongPress={() => onLongPress(copy.id)}
+      style={[styles.item, selected && styles.selected, !isTile && selected !== undefined && styles.besideMark]}
+    >
+      {isTile ? (
+        <>
+          <CopyCover book={book}>
+            <BadgeRow badges={copy} />
+          </CopyCover>
+          <Txt type="smallStrong" numberOfLines={1} style={styles.title}>
+            {title}
+          </Txt>
+          <Txt type="small" ink="faint" numberOfLines={1}>
+            {edition.author}
+          </Txt>
+          <Txt type="caption" numberOfLines={1}>
+            {[edition.boxName, note].filter(Boolean).join(' · ')}
+          </Txt>
+        </>
+      ) : (
+        <BookLine book={book} note={note} />
+      )}
+      {selected !== undefined && (
+        <View style={[styles.mark, selected && styles.marked]}>
+          <Glyph icon={selected ? CircleCheck : Circle} ink={selected ? 'onFill' : 'faint'} size={24} />
+        </View>
+      )}
+    </Touch>
+  );
+});
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    item: { flexGrow: 1, padding: ITEM_INSET, borderRadius: corners.card },
+    selected: { backgroundColor: palette.accent.wash },
+    besideMark: { paddingRight: space.xxl + space.md },
+    title: { marginTop: space.sm },
+    mark: { position: 'absolute', top: space.md, right: space.md, borderRadius: corners.round, backgroundColor: palette.card },
+    marked: { backgroundColor: palette.fill },
+  }),
+);

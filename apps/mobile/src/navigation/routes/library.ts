@@ -1,0 +1,11 @@
+import { CopyFormScreen } from '../../screens/library/CopyFormScreen';
+import { CopyScreen } from '../../screens/library/CopyScreen';
+import { SeriesScreen } from '../../screens/library/SeriesScreen';
+import { ShelvesScreen } from '../../screens/library/ShelvesScreen';
+
+export const libraryRoutes = {
+  Copy: { screen: CopyScreen, path: 'copies/:id' },
+  CopyForm: { screen: CopyFormScreen, path: 'copy-form' },
+  Shelves: { screen: ShelvesScreen, path: 'shelves' },
+  Series: { screen: SeriesScreen, path: 'series' },
+};

@@ -1,0 +1,68 @@
+import { space } from '@bookbox/design';
+import { useNavigation } from '@react-navigation/native';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import { type ReactElement, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Blank } from '../../components/Blank';
+import { Column } from '../../components/Flex';
+import { Page } from '../../components/Page';
+import { AddActions } from '../../features/library/browse/AddActions';
+import { BookList } from '../../features/library/browse/BookList';
+import { FilterChips } from '../../features/library/browse/FilterChips';
+import { LibraryLinks } from '../../features/library/browse/LibraryLinks';
+import { SearchRow } from '../../features/library/browse/SearchRow';
+import { SelectionBar } from '../../features/library/browse/SelectionBar';
+import { useSelection } from '../../features/library/browse/useSelection';
+import { useShownBooks } from '../../features/library/browse/useShownBooks';
+import { useBooks } from '../../features/library/useBooks';
+
+export function LibraryScreen(): ReactElement {
+  const { t } = useTranslation('library');
+  const navigation = useNavigation();
+  const all = useBooks();
+  const shown = useShownBooks(all);
+  const selection = useSelection();
+  const open = useCallback((id: string) => navigation.navigate('Copy', { id }), [navigation]);
+
+  if (all.length === 0) {
+    return (
+      <Page tab title={t('title')}>
+        <Blank icon={LibraryBig} title={t('empty.title')} body={t('empty.body')} />
+        <Column>
+          <AddActions spelledOut />
+        </Column>
+      </Page>
+    );
+  }
+
+  const total = t('books', { count: all.length });
+  return (
+    <Page
+      tab
+      fill
+      title={t('title')}
+      caption={shown.books.length === all.length ? total : t('booksShown', { shown: shown.books.length, total })}
+      actions={<AddActions />}
+      footer={selection.ids && <SelectionBar selection={selection} shown={shown.books} />}
+    >
+      <View style={styles.search}>
+        <SearchRow />
+      </View>
+      <BookList
+        books={shown.books}
+        selection={selection.ids}
+        onPress={selection.ids ? selection.toggle : open}
+        onLongPress={selection.toggle}
+        header={
+          <>
+            <FilterChips shown={shown} />
+            <LibraryLinks shelfId={shown.filter.shelfId} onSelect={selection.start} />
+          </>
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.page, paddingBottom: space.sm } });
