@@ -14,7 +14,6 @@ export const importing = {
   unreadable: 'The file could not be opened. Download it to this device and try again.',
   otherFile: 'Choose another file',
   preview: {
-    title: 'Preview',
     fresh: 'To add',
     repeated: 'Already there',
     skipped: 'No title',
@@ -25,7 +24,7 @@ export const importing = {
     notOwned: 'Books that the file does not mark as owned are added as imported, so a scan will not say that you own them.',
   },
   columns: {
-    title: 'Columns',
+    title: 'Columns of {{file}}',
     unused: 'Not imported',
     numbered: 'Column {{number}}',
     noHeader: 'The first row is a book, not headings',
@@ -58,6 +57,7 @@ export const importing = {
     past: 'Your imports',
     action: 'Undo import',
     title: 'Undo this import?',
+    confirm: 'Remove its books',
     body: 'Its books are removed, except any that you have since given a badge or a photo.',
     done_one: 'Removed {{count}} book',
     done_other: 'Removed {{count}} books',
