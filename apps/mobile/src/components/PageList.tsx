@@ -1,6 +1,6 @@
 import { space } from '@bookbox/design';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 function Gap(): ReactElement {
@@ -11,7 +11,9 @@ function Gap(): ReactElement {
 const FROM_THE_TOP = { disabled: true };
 
 /** A long list with the page's margins, for a `Page` with `fill`. */
-export function PageList<Item>(props: FlashListProps<Item>): ReactElement {
+export function PageList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactElement {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"

@@ -4,7 +4,10 @@ import type { PickedFile } from './pickFile.types';
 
 /** Android hands over a content link, so the file is read from a copy of our own. */
 async function readDocument(uri: string): Promise<Uint8Array> {
-  const [copy] = await keepLocalCopy({ files: [{ uri, fileName: 'picked' }], destination: 'cachesDirectory' });
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'picked' }],
+    destination: 'cachesDirectory',
+  });
   if (copy.status === 'error') throw new Error(copy.copyError);
   const path = decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));
   try {

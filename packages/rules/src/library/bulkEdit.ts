@@ -25,14 +25,24 @@ export function applyBulkEdit(copy: Copy, { badges = {}, shelves = {}, fields }:
 }
 
 /** The changes that make the edit, and those that undo it. */
-export function bulkEditChanges(copies: readonly Copy[], edit: BulkEdit): { changes: Change[]; undo: Change[] } {
+export function bulkEditChanges(
+  copies: readonly Copy[],
+  edit: BulkEdit,
+): { changes: Change[]; undo: Change[] } {
   const changes: Change[] = [];
   const undo: Change[] = [];
   for (const copy of copies) {
     const next = applyBulkEdit(copy, edit);
-    const names = (Object.keys(next) as (keyof Fields<'copies'>)[]).filter((name) => next[name] !== copy[name]);
+    const names = (Object.keys(next) as (keyof Fields<'copies'>)[]).filter(
+      (name) => next[name] !== copy[name],
+    );
     if (names.length === 0) continue;
-    const put = (from: Copy): Change => ({ op: 'put', kind: 'copies', id: copy.id, fields: Object.fromEntries(names.map((name) => [name, from[name]])) });
+    const put = (from: Copy): Change => ({
+      op: 'put',
+      kind: 'copies',
+      id: copy.id,
+      fields: Object.fromEntries(names.map((name) => [name, from[name]])),
+    });
     changes.push(put(next));
     undo.push(put(copy));
   }
@@ -40,7 +50,10 @@ export function bulkEditChanges(copies: readonly Copy[], edit: BulkEdit): { chan
 }
 
 /** Whether all, none or only some of the copies pass the test. */
-export function shareOf(copies: readonly Copy[], test: (copy: Copy) => boolean): { on: boolean | 'mixed'; count: number } {
+export function shareOf(
+  copies: readonly Copy[],
+  test: (copy: Copy) => boolean,
+): { on: boolean | 'mixed'; count: number } {
   const count = copies.filter(test).length;
   return { on: count > 0 && (count === copies.length || 'mixed'), count };
 }
@@ -58,6 +71,7 @@ export function sharedShelves(copies: readonly Copy[]): { all: string[]; some: s
 /** How many of the copies are on each shelf. */
 export function countShelved(copies: readonly Copy[]): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const { shelfIds } of copies) for (const id of shelfIds) counts.set(id, (counts.get(id) ?? 0) + 1);
+  for (const { shelfIds } of copies)
+    for (const id of shelfIds) counts.set(id, (counts.get(id) ?? 0) + 1);
   return counts;
 }

@@ -44,5 +44,7 @@ test('a bulk edit changes only the copies and fields that differ', () => {
   const { id } = add({ title: 'A' }, { shelfIds: ['low', 'gifts'] });
   add({ title: 'B' }, { shelfIds: ['top'] });
   const edit = { shelves: { top: true, low: false }, fields: { edgeKind: 'gilded' } } as const;
-  expect(bulkEditChanges(records.copies, edit).changes).toEqual([{ op: 'put', kind: 'copies', id, fields: { shelfIds: ['gifts', 'top'] } }]);
+  expect(bulkEditChanges(records.copies, edit).changes).toEqual([
+    { op: 'put', kind: 'copies', id, fields: { shelfIds: ['gifts', 'top'] } },
+  ]);
 });

@@ -15,7 +15,10 @@ export function ColumnFields({ table, mapping, onChange }: Props): ReactElement 
   const { t } = useTranslation('importing');
   const choices = [
     { value: undefined, label: t('columns.unused') },
-    ...table.headers.map((header, value) => ({ value, label: header.slice(0, 60) || t('columns.numbered', { number: value + 1 }) })),
+    ...table.headers.map((header, value) => ({
+      value,
+      label: header.slice(0, 60) || t('columns.numbered', { number: value + 1 }),
+    })),
   ];
   return (
     <Inline wrap top gap="md">

@@ -22,7 +22,13 @@ export interface ImportRun {
 }
 
 /** An import under way, then its result. */
-export function ImportOutcome({ run, onUndone }: { run: ImportRun; onUndone(): void }): ReactElement {
+export function ImportOutcome({
+  run,
+  onUndone,
+}: {
+  run: ImportRun;
+  onUndone(): void;
+}): ReactElement {
   const { t } = useTranslation('importing');
   const navigation = useNavigation();
   const styles = useStyles();
@@ -30,7 +36,13 @@ export function ImportOutcome({ run, onUndone }: { run: ImportRun; onUndone(): v
     const percent = Math.floor(run.share * 100);
     return (
       <Page title={t('title')}>
-        <Panel role="progressbar" aria-label={t('title')} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent}>
+        <Panel
+          role="progressbar"
+          aria-label={t('title')}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+        >
           <Txt type="strong">{t('progress', { percent })}</Txt>
           <View style={styles.track}>
             <View style={[styles.bar, { width: `${percent}%` }]} />

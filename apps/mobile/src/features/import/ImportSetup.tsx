@@ -1,4 +1,11 @@
-import { type ImportedRows, type ImportPreview, previewImport, proposeMapping, readImportRows, withoutHeader } from '@bookbox/rules';
+import {
+  type ImportedRows,
+  type ImportPreview,
+  previewImport,
+  proposeMapping,
+  readImportRows,
+  withoutHeader,
+} from '@bookbox/rules';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Action } from '../../components/Action';
@@ -28,24 +35,45 @@ export function ImportSetup({ file, onImport, onOtherFile }: Props): ReactElemen
 
   const { rows, problem } = useMemo((): { rows?: ImportedRows; problem?: string } => {
     try {
-      return { rows: readImportRows(hasNoHeader ? withoutHeader(file.table) : file.table, mapping) };
+      return {
+        rows: readImportRows(hasNoHeader ? withoutHeader(file.table) : file.table, mapping),
+      };
     } catch (error) {
       return { problem: refusalText(error) };
     }
   }, [file, mapping, hasNoHeader]);
-  const preview = useMemo(() => previewImport(rows?.books ?? [], library, leaveOut), [rows, library, leaveOut]);
+  const preview = useMemo(
+    () => previewImport(rows?.books ?? [], library, leaveOut),
+    [rows, library, leaveOut],
+  );
 
   const count = preview.fresh.length;
   return (
     <Page
       title={t('title')}
       caption={t(`sources.${file.table.source}`)}
-      footer={<Action kind="main" label={rows ? t('start', { count }) : t('title')} disabled={count === 0} onPress={() => onImport(preview, rows?.skipped ?? 0)} />}
+      footer={
+        <Action
+          kind="main"
+          label={rows ? t('start', { count }) : t('title')}
+          disabled={count === 0}
+          onPress={() => onImport(preview, rows?.skipped ?? 0)}
+        />
+      }
     >
       {problem && <Notice tone="caution" text={problem} />}
-      {rows && <PreviewPanel preview={preview} skipped={rows.skipped} leaveOut={leaveOut} onLeaveOut={setLeaveOut} />}
+      {rows && (
+        <PreviewPanel
+          preview={preview}
+          skipped={rows.skipped}
+          leaveOut={leaveOut}
+          onLeaveOut={setLeaveOut}
+        />
+      )}
       <Part title={t('columns.title', { file: file.name })}>
-        {proposed.title === undefined && <TickBox label={t('columns.noHeader')} value={hasNoHeader} onChange={setNoHeader} />}
+        {proposed.title === undefined && (
+          <TickBox label={t('columns.noHeader')} value={hasNoHeader} onChange={setNoHeader} />
+        )}
         <ColumnFields table={file.table} mapping={mapping} onChange={setMapping} />
       </Part>
       <Action label={t('otherFile')} onPress={onOtherFile} />

@@ -16,7 +16,13 @@ import { UndoImport } from './UndoImport';
 
 const LIMITS = { ...IMPORT_LIMITS, rows: IMPORT_LIMITS.rows.toLocaleString('en') };
 
-export function ImportStart({ problem, onPick }: { problem?: string; onPick(): void }): ReactElement {
+export function ImportStart({
+  problem,
+  onPick,
+}: {
+  problem?: string;
+  onPick(): void;
+}): ReactElement {
   const { t } = useTranslation(['importing', 'library']);
   const zone = useClock((clock) => clock.zone);
   const copies = useRecords('copies');
@@ -24,7 +30,12 @@ export function ImportStart({ problem, onPick }: { problem?: string; onPick(): v
   return (
     <Page title={t('title')}>
       {problem && <Notice tone="danger" title={t('refused')} text={problem} />}
-      <Blank icon={FileDown} title={t('intro.title')} body={t('intro.body')} action={{ label: t('intro.pick'), onPress: onPick }} />
+      <Blank
+        icon={FileDown}
+        title={t('intro.title')}
+        body={t('intro.body')}
+        action={{ label: t('intro.pick'), onPress: onPick }}
+      />
       {past.length > 0 && (
         <Part title={t('undo.past')}>
           <Panel flush>
@@ -32,7 +43,12 @@ export function ImportStart({ problem, onPick }: { problem?: string; onPick(): v
               <ListRow
                 key={batchId}
                 title={t(`sources.${source}`)}
-                detail={[t('library:books', { count }), importedAt && dateLabel(localDate(Date.parse(importedAt), zone))].filter(Boolean).join(' · ')}
+                detail={[
+                  t('library:books', { count }),
+                  importedAt && dateLabel(localDate(Date.parse(importedAt), zone)),
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
                 trailing={<UndoImport batchId={batchId} />}
               />
             ))}
@@ -42,7 +58,11 @@ export function ImportStart({ problem, onPick }: { problem?: string; onPick(): v
       <Part title={t('intro.where')}>
         <Panel flush>
           {IMPORT_SOURCES.map((source) => (
-            <ListRow key={source} title={t(`sources.${source}`)} detail={t(`intro.${source}`, LIMITS)} />
+            <ListRow
+              key={source}
+              title={t(`sources.${source}`)}
+              detail={t(`intro.${source}`, LIMITS)}
+            />
           ))}
         </Panel>
       </Part>

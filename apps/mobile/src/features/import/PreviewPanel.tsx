@@ -24,13 +24,22 @@ export function PreviewPanel({ preview, skipped, leaveOut, onLeaveOut }: Props):
   const { fresh, repeated, leftOut, statuses } = preview;
   const counts = { fresh: fresh.length, repeated, skipped, leftOut };
   const toggle = (status: string): void =>
-    onLeaveOut(leaveOut.includes(status) ? leaveOut.filter((other) => other !== status) : [...leaveOut, status]);
+    onLeaveOut(
+      leaveOut.includes(status)
+        ? leaveOut.filter((other) => other !== status)
+        : [...leaveOut, status],
+    );
   return (
     <>
       <Panel>
         <Inline wrap top gap="md">
           {(['fresh', 'repeated', 'skipped', 'leftOut'] as const).map((name) => (
-            <Fact key={name} label={t(`preview.${name}`)} value={String(counts[name])} testID={`import-${name}`} />
+            <Fact
+              key={name}
+              label={t(`preview.${name}`)}
+              value={String(counts[name])}
+              testID={`import-${name}`}
+            />
           ))}
         </Inline>
         {fresh.length > 0 && (
@@ -52,7 +61,13 @@ export function PreviewPanel({ preview, skipped, leaveOut, onLeaveOut }: Props):
         <Part title={t('preview.statuses')}>
           <Inline wrap style={closeRows}>
             {statuses.slice(0, MOST_STATUSES).map(({ status, count }) => (
-              <FilterChip key={status} label={status || t('preview.noStatus')} count={count} on={!leaveOut.includes(status)} onPress={() => toggle(status)} />
+              <FilterChip
+                key={status}
+                label={status || t('preview.noStatus')}
+                count={count}
+                on={!leaveOut.includes(status)}
+                onPress={() => toggle(status)}
+              />
             ))}
           </Inline>
           {fresh.some(({ owned }) => !owned) && (

@@ -7,7 +7,13 @@ import { AskSheet } from '../../components/AskSheet';
 import { showToast } from '../../state/toasts';
 import { readLibrary } from '../library/libraryRecords';
 
-export function UndoImport({ batchId, onUndone }: { batchId: string; onUndone?(): void }): ReactElement {
+export function UndoImport({
+  batchId,
+  onUndone,
+}: {
+  batchId: string;
+  onUndone?(): void;
+}): ReactElement {
   const { t } = useTranslation('importing');
   const [step, setStep] = useState<'asking' | 'saving'>();
 
@@ -26,7 +32,14 @@ export function UndoImport({ batchId, onUndone }: { batchId: string; onUndone?()
     <>
       <Action label={t('undo.action')} busy={step === 'saving'} onPress={() => setStep('asking')} />
       {step === 'asking' && (
-        <AskSheet destructive title={t('undo.title')} body={t('undo.body')} confirmLabel={t('undo.confirm')} onConfirm={() => void undo()} onClose={() => setStep(undefined)} />
+        <AskSheet
+          destructive
+          title={t('undo.title')}
+          body={t('undo.body')}
+          confirmLabel={t('undo.confirm')}
+          onConfirm={() => void undo()}
+          onClose={() => setStep(undefined)}
+        />
       )}
     </>
   );

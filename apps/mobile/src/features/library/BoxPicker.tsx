@@ -21,7 +21,10 @@ export function BoxPicker({ value, error, onChange }: Props): ReactElement {
   const subscriptions = useRecords('subscriptions');
   const editions = useRecords('editions');
   const catalog = useRecords('boxes');
-  const boxes = useMemo(() => boxChoices(subscriptions, editions, catalog), [subscriptions, editions, catalog]);
+  const boxes = useMemo(
+    () => boxChoices(subscriptions, editions, catalog),
+    [subscriptions, editions, catalog],
+  );
   const [isTyping, setTyping] = useState(false);
   const isListed = !value.boxName || boxes.some(({ boxName }) => boxName === value.boxName);
   const listed = isListed || isTyping ? boxes : [value, ...boxes];
@@ -43,7 +46,12 @@ export function BoxPicker({ value, error, onChange }: Props): ReactElement {
         onChange={pick}
       />
       {isTyping && (
-        <TextBox label={t('form.boxName')} error={error} value={value.boxName} onChangeText={(boxName) => onChange({ boxId: null, boxName })} />
+        <TextBox
+          label={t('form.boxName')}
+          error={error}
+          value={value.boxName}
+          onChangeText={(boxName) => onChange({ boxId: null, boxName })}
+        />
       )}
     </Column>
   );

@@ -5,7 +5,10 @@ import { BookCover, type BookCoverProps } from './BookCover';
 import { titleLabel } from './bookLabels';
 
 /** The cover of one of the user's copies, wherever it is shown. */
-export function CopyCover({ book, ...cover }: { book: Book } & Omit<BookCoverProps, 'title'>): ReactElement {
+export function CopyCover({
+  book,
+  ...cover
+}: { book: Book } & Omit<BookCoverProps, 'title'>): ReactElement {
   const { t } = useTranslation('library');
   return <BookCover {...cover} title={titleLabel(book.edition, t)} />;
 }

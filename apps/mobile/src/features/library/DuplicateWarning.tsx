@@ -11,7 +11,10 @@ import { importedLabel } from './bookLabels';
 const MOST_LISTED = 3;
 
 /** The warning in one line, or null when nothing matches. */
-export function duplicateHeadline(matches: readonly DuplicateMatch[], t: TFunction<'library'>): string | null {
+export function duplicateHeadline(
+  matches: readonly DuplicateMatch[],
+  t: TFunction<'library'>,
+): string | null {
   const verdict = duplicateVerdict(matches);
   if (!verdict) return null;
   if (verdict.kind === 'imported') return importedLabel(verdict.status, t);
@@ -24,7 +27,11 @@ export function matchNote({ copy, reason }: DuplicateMatch, t: TFunction<'librar
 }
 
 /** The copies that a book would repeat, with their badges. Draws nothing when there are none. */
-export function DuplicateWarning({ matches }: { matches: readonly DuplicateMatch[] }): ReactElement | null {
+export function DuplicateWarning({
+  matches,
+}: {
+  matches: readonly DuplicateMatch[];
+}): ReactElement | null {
   const { t } = useTranslation('library');
   const headline = duplicateHeadline(matches, t);
   useEffect(() => {

@@ -27,7 +27,9 @@ export function NameSheet({ kind, record, onSaved, onClose, children }: Props): 
   });
   const submit = form.handleSubmit(async ({ name, total }) => {
     const saved = await saveChanges([
-      kind === 'series' ? { op: 'put', kind, id, fields: { name, total } } : { op: 'put', kind, id, fields: { name } },
+      kind === 'series'
+        ? { op: 'put', kind, id, fields: { name, total } }
+        : { op: 'put', kind, id, fields: { name } },
     ]);
     if (!saved) return;
     onSaved?.(id);
@@ -35,14 +37,33 @@ export function NameSheet({ kind, record, onSaved, onClose, children }: Props): 
   });
   const save = (): void => void submit();
   return (
-    <Sheet title={record ? t('shelves.edit', { name: record.name }) : t('shelves.new')} onClose={onClose}>
+    <Sheet
+      title={record ? t('shelves.edit', { name: record.name }) : t('shelves.new')}
+      onClose={onClose}
+    >
       <FormProvider {...form}>
-        <FormText name="name" label={t(`${kind}.name`)} autoFocus={!record} onSubmitEditing={save} />
+        <FormText
+          name="name"
+          label={t(`${kind}.name`)}
+          autoFocus={!record}
+          onSubmitEditing={save}
+        />
         {kind === 'series' && (
-          <FormText name="total" label={t('series.total')} hint={t('series.totalHint')} inputMode="numeric" onSubmitEditing={save} />
+          <FormText
+            name="total"
+            label={t('series.total')}
+            hint={t('series.totalHint')}
+            inputMode="numeric"
+            onSubmitEditing={save}
+          />
         )}
       </FormProvider>
-      <Action kind="main" label={t('common:save')} busy={form.formState.isSubmitting} onPress={save} />
+      <Action
+        kind="main"
+        label={t('common:save')}
+        busy={form.formState.isSubmitting}
+        onPress={save}
+      />
       {children}
     </Sheet>
   );

@@ -26,21 +26,34 @@ export function ShelfPicker({ value, partly = [], onChange }: Props): ReactEleme
   const records = useRecords('shelves');
   const shelves = useMemo(() => sortByName(records), [records]);
   const [sheet, setSheet] = useState<'new' | 'more'>();
-  const shown = shelves.filter(({ id }, at) => at < MOST_SHOWN || value.includes(id) || partly.includes(id));
-  const toggle = (id: string): void => onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id], id);
+  const shown = shelves.filter(
+    ({ id }, at) => at < MOST_SHOWN || value.includes(id) || partly.includes(id),
+  );
+  const toggle = (id: string): void =>
+    onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id], id);
   const close = (): void => setSheet(undefined);
   return (
     <Inline wrap role="group" aria-label={t('shelves.title')} style={closeRows}>
       {shown.map(({ id, name }) => (
-        <FilterChip key={id} label={name} on={value.includes(id)} icon={partly.includes(id) ? Minus : undefined} onPress={() => toggle(id)} />
+        <FilterChip
+          key={id}
+          label={name}
+          on={value.includes(id)}
+          icon={partly.includes(id) ? Minus : undefined}
+          onPress={() => toggle(id)}
+        />
       ))}
-      {shown.length < shelves.length && <Action kind="quiet" label={t('shelves.more')} onPress={() => setSheet('more')} />}
+      {shown.length < shelves.length && (
+        <Action kind="quiet" label={t('shelves.more')} onPress={() => setSheet('more')} />
+      )}
       <Action kind="quiet" icon={Plus} label={t('shelves.new')} onPress={() => setSheet('new')} />
       {sheet === 'new' && <NameSheet kind="shelves" onSaved={toggle} onClose={close} />}
       {sheet === 'more' && (
         <SelectSheet
           label={t('shelves.more')}
-          choices={shelves.filter((shelf) => !shown.includes(shelf)).map(({ id, name }) => ({ value: id, label: name }))}
+          choices={shelves
+            .filter((shelf) => !shown.includes(shelf))
+            .map(({ id, name }) => ({ value: id, label: name }))}
           value={null}
           onChange={toggle}
           onClose={close}

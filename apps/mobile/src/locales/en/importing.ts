@@ -21,7 +21,8 @@ export const importing = {
     more: 'And {{count}} more.',
     statuses: 'Statuses to import',
     noStatus: 'No status',
-    notOwned: 'Books that the file does not mark as owned are added as imported, so a scan will not say that you own them.',
+    notOwned:
+      'Books that the file does not mark as owned are added as imported, so a scan will not say that you own them.',
   },
   columns: {
     title: 'Columns of {{file}}',

@@ -45,6 +45,7 @@ export const library = {
     sprayedEdges: 'Sprayed edges',
     withKind: '{{badge}} · {{kind}}',
     numberedAs: 'Numbered {{number}}',
+    run: '{{number}}/{{run}}',
     spokenRun: '{{number}} of {{run}}',
     letter: 'Letter {{letter}}',
     signedKind: 'How it is signed',

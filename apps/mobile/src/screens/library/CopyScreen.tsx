@@ -30,11 +30,18 @@ export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
   if (!copy || !edition) return <GonePage title={t('copy.title')} />;
 
   const book = { copy, edition };
-  const save = (fields: Partial<Fields<'copies'>>): void => void saveChanges([{ op: 'put', kind: 'copies', id, fields }]);
+  const save = (fields: Partial<Fields<'copies'>>): void =>
+    void saveChanges([{ op: 'put', kind: 'copies', id, fields }]);
   return (
     <Page
       title={t('copy.title')}
-      actions={<IconAction icon={Pencil} label={t('copy.edit')} onPress={() => navigation.navigate('CopyForm', { id })} />}
+      actions={
+        <IconAction
+          icon={Pencil}
+          label={t('copy.edit')}
+          onPress={() => navigation.navigate('CopyForm', { id })}
+        />
+      }
     >
       <CopySummary book={book} />
       {!edition.title && <Notice text={t('copy.waiting')} />}
@@ -53,7 +60,11 @@ export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
       <CopyFacts book={book} />
       <OtherCopies book={book} />
       <Panel flush>
-        <ListRow icon={CopyPlus} title={t('copy.another')} onPress={() => navigation.navigate('CopyForm', { editionId: edition.id })} />
+        <ListRow
+          icon={CopyPlus}
+          title={t('copy.another')}
+          onPress={() => navigation.navigate('CopyForm', { editionId: edition.id })}
+        />
         <DeleteCopy book={book} />
       </Panel>
     </Page>

@@ -15,9 +15,14 @@ export function ImportScreen(): ReactElement {
   const { data: file, error, mutate: pick, reset } = useImportFile();
   const [run, setRun] = useState<ImportRun>();
 
-  async function start(source: ImportSource, { fresh, repeated }: ImportPreview, skipped: number): Promise<void> {
+  async function start(
+    source: ImportSource,
+    { fresh, repeated }: ImportPreview,
+    skipped: number,
+  ): Promise<void> {
     const batchId = newId();
-    const show = (share: number): void => setRun({ batchId, added: fresh.length, repeated, skipped, share });
+    const show = (share: number): void =>
+      setRun({ batchId, added: fresh.length, repeated, skipped, share });
     if (await runImport(fresh, { batchId, source }, show)) {
       show(1);
       reset();
@@ -28,6 +33,13 @@ export function ImportScreen(): ReactElement {
   }
 
   if (run) return <ImportOutcome run={run} onUndone={() => setRun(undefined)} />;
-  if (!file) return <ImportStart problem={error ? refusalText(error) : undefined} onPick={() => pick()} />;
-  return <ImportSetup file={file} onImport={(preview, skipped) => void start(file.table.source, preview, skipped)} onOtherFile={() => pick()} />;
+  if (!file)
+    return <ImportStart problem={error ? refusalText(error) : undefined} onPick={() => pick()} />;
+  return (
+    <ImportSetup
+      file={file}
+      onImport={(preview, skipped) => void start(file.table.source, preview, skipped)}
+      onOtherFile={() => pick()}
+    />
+  );
 }

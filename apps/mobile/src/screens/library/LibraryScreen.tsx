@@ -42,7 +42,11 @@ export function LibraryScreen(): ReactElement {
       tab
       fill
       title={t('title')}
-      caption={shown.books.length === all.length ? total : t('booksShown', { shown: shown.books.length, total })}
+      caption={
+        shown.books.length === all.length
+          ? total
+          : t('booksShown', { shown: shown.books.length, total })
+      }
       actions={<AddActions />}
       footer={selection.ids && <SelectionBar selection={selection} shown={shown.books} />}
     >
@@ -65,4 +69,6 @@ export function LibraryScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: space.page, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.page, paddingBottom: space.sm },
+});

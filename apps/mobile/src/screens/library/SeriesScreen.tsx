@@ -28,9 +28,16 @@ export function SeriesScreen(): ReactElement {
         data={progress}
         keyExtractor={({ series }) => series.id}
         renderItem={({ item: { series, owned, read, unconfirmed } }) => (
-          <GroupRow name={series.name} onOpen={() => showBooks(navigation, { seriesId: series.id })} onEdit={() => setEditing(series)}>
+          <GroupRow
+            name={series.name}
+            onOpen={() => showBooks(navigation, { seriesId: series.id })}
+            onEdit={() => setEditing(series)}
+          >
             <Txt type="caption" ink="accent">
-              {t(series.total === null ? 'series.ownedOfUnknown' : 'series.owned', { owned, total: series.total })}
+              {t(series.total === null ? 'series.ownedOfUnknown' : 'series.owned', {
+                owned,
+                total: series.total ?? '',
+              })}
               {' · '}
               {t('series.read', { read, owned })}
             </Txt>
@@ -41,9 +48,18 @@ export function SeriesScreen(): ReactElement {
             )}
           </GroupRow>
         )}
-        ListEmptyComponent={<Blank icon={Layers} title={t('series.emptyTitle')} body={t('series.emptyBody')} action={add} />}
+        ListEmptyComponent={
+          <Blank
+            icon={Layers}
+            title={t('series.emptyTitle')}
+            body={t('series.emptyBody')}
+            action={add}
+          />
+        }
       />
-      {editing && <NameSheet kind="series" record={editing} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <NameSheet kind="series" record={editing} onClose={() => setEditing(undefined)} />
+      )}
     </Page>
   );
 }

@@ -35,21 +35,41 @@ export function ShelvesScreen(): ReactElement {
   }
 
   return (
-    <Page fill title={t('shelves.title')} actions={shelves.length > 0 && <IconAction kind="main" icon={Plus} {...add} />}>
+    <Page
+      fill
+      title={t('shelves.title')}
+      actions={shelves.length > 0 && <IconAction kind="main" icon={Plus} {...add} />}
+    >
       <PageList
         data={shelves}
         extraData={counts}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <GroupRow name={item.name} onOpen={() => showBooks(navigation, { shelfId: item.id })} onEdit={() => setSheet({ shelf: item })}>
+          <GroupRow
+            name={item.name}
+            onOpen={() => showBooks(navigation, { shelfId: item.id })}
+            onEdit={() => setSheet({ shelf: item })}
+          >
             <Txt type="caption">{t('books', { count: counts.get(item.id) ?? 0 })}</Txt>
           </GroupRow>
         )}
-        ListEmptyComponent={<Blank icon={LibraryIcon} title={t('shelves.emptyTitle')} body={t('shelves.emptyBody')} action={add} />}
+        ListEmptyComponent={
+          <Blank
+            icon={LibraryIcon}
+            title={t('shelves.emptyTitle')}
+            body={t('shelves.emptyBody')}
+            action={add}
+          />
+        }
       />
       {sheet && !sheet.isDeleting && (
         <NameSheet kind="shelves" record={shelf} onClose={close}>
-          {shelf && <Action label={t('shelves.delete')} onPress={() => setSheet({ shelf, isDeleting: true })} />}
+          {shelf && (
+            <Action
+              label={t('shelves.delete')}
+              onPress={() => setSheet({ shelf, isDeleting: true })}
+            />
+          )}
         </NameSheet>
       )}
       {shelf && sheet.isDeleting && (

@@ -21,13 +21,21 @@ export function BadgeEditor({ value, onChange, onNumberDone, error }: Props): Re
   const { t } = useTranslation('library');
   // "42/5" is only on its way to "42/500", so the number is judged once typing stops.
   const [isTyping, setTyping] = useState(false);
-  const problem = isTyping ? undefined : numberingSchema.safeParse(value.numbered ?? '').error?.issues[0]?.message;
-  const change = (fields: Partial<Badges>): void => onChange({ ...badgesOf(value), ...fields }, fields);
+  const problem = isTyping
+    ? undefined
+    : numberingSchema.safeParse(value.numbered ?? '').error?.issues[0]?.message;
+  const change = (fields: Partial<Badges>): void =>
+    onChange({ ...badgesOf(value), ...fields }, fields);
   return (
     <Column>
       <Inline wrap role="group" aria-label={t('badges.title')}>
         {BADGE_KINDS.map((kind) => (
-          <BadgeSwitch key={kind} kind={kind} on={hasBadge(value, kind)} onPress={() => change(switchBadge(kind, !hasBadge(value, kind)))} />
+          <BadgeSwitch
+            key={kind}
+            kind={kind}
+            on={hasBadge(value, kind)}
+            onPress={() => change(switchBadge(kind, !hasBadge(value, kind)))}
+          />
         ))}
       </Inline>
       {value.signed && <SignedKindChoice value={value.signedKind} onChange={change} />}

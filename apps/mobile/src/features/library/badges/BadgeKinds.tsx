@@ -14,7 +14,10 @@ export function SignedKindChoice({ value, onChange }: Props<'signedKind'>): Reac
   return (
     <ChoiceBox
       label={t('badges.signedKind')}
-      choices={SIGNED_KINDS.map((kind) => ({ value: kind, label: t(`badges.signedKinds.${kind}`) }))}
+      choices={SIGNED_KINDS.map((kind) => ({
+        value: kind,
+        label: t(`badges.signedKinds.${kind}`),
+      }))}
       value={value}
       onChange={(kind) => onChange({ signedKind: kind === value ? null : kind })}
     />

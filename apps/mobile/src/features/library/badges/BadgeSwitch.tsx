@@ -25,7 +25,10 @@ export function BadgeSwitch({ kind, on, detail, onPress }: Props): ReactElement 
   const { icon: Icon, colour } = BADGE_LOOKS[kind];
   const Mark = on === 'mixed' ? Minus : Check;
   const color = on === true ? badgeColours.ink : palette.neutral.ink;
-  const paint = { backgroundColor: on === true ? colour : palette.card, borderColor: on ? colour : palette.line };
+  const paint = {
+    backgroundColor: on === true ? colour : palette.card,
+    borderColor: on ? colour : palette.line,
+  };
   return (
     <Touch role="checkbox" aria-checked={on} onPress={onPress} style={[styles.tile, paint]}>
       <Icon size={22} color={color} aria-hidden />

@@ -12,9 +12,11 @@ function numberedLabel(written: string, t: Translate, spoken: boolean): string {
   const { run } = numbering;
   const mark = numbering.form === 'letter' ? numbering.letter : numbering.number;
   // A screen reader would say "42/500" as a fraction or a date.
-  const inRun = spoken ? t('badges.spokenRun', { number: mark, run }) : `${mark}/${run}`;
-  const number = run === null ? mark : inRun;
-  return numbering.form === 'letter' ? t('badges.letter', { letter: number }) : t('badges.numberedAs', { number });
+  const number =
+    run === null ? mark : t(spoken ? 'badges.spokenRun' : 'badges.run', { number: mark, run });
+  return numbering.form === 'letter'
+    ? t('badges.letter', { letter: number })
+    : t('badges.numberedAs', { number });
 }
 
 export function badgeLabel(badges: Badges, kind: BadgeKind, t: Translate, spoken = false): string {

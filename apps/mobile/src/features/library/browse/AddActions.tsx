@@ -11,13 +11,24 @@ import { Action, IconAction } from '../../../components/Action';
 const WORD_FROM_WIDTH = 360;
 
 /** The three ways into the library: as icons for the header, or `spelledOut` while it is empty. */
-export const AddActions = memo(function AddActions({ spelledOut }: { spelledOut?: boolean }): ReactElement {
+export const AddActions = memo(function AddActions({
+  spelledOut,
+}: {
+  spelledOut?: boolean;
+}): ReactElement {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const Other = spelledOut ? Action : IconAction;
   const Main = spelledOut || width / fontScale >= WORD_FROM_WIDTH ? Action : IconAction;
-  const scan = <Main kind="main" icon={ScanBarcode} label={t('scan')} onPress={() => navigation.navigate('Scan')} />;
+  const scan = (
+    <Main
+      kind="main"
+      icon={ScanBarcode}
+      label={t('scan')}
+      onPress={() => navigation.navigate('Scan')}
+    />
+  );
   return (
     <>
       {spelledOut && scan}

@@ -27,12 +27,20 @@ interface Props {
 /** Half the gap between two tiles. */
 export const ITEM_INSET = 6;
 
-export const BookItem = memo(function BookItem({ book, isTile, selected, onPress, onLongPress }: Props): ReactElement {
+export const BookItem = memo(function BookItem({
+  book,
+  isTile,
+  selected,
+  onPress,
+  onLongPress,
+}: Props): ReactElement {
   const { t } = useTranslation('library');
   const styles = useStyles();
   const { copy, edition } = book;
   const title = titleLabel(edition, t);
-  const note = [copy.read && t('read'), !copy.owned && t('imported.short')].filter(Boolean).join(' · ');
+  const note = [copy.read && t('read'), !copy.owned && t('imported.short')]
+    .filter(Boolean)
+    .join(' · ');
   const spoken = [title, edition.author, edition.boxName, spokenBadges(copy, t), note];
   return (
     <Touch
@@ -42,7 +50,11 @@ export const BookItem = memo(function BookItem({ book, isTile, selected, onPress
       testID="book"
       onPress={() => onPress(copy.id)}
       onLongPress={() => onLongPress(copy.id)}
-      style={[styles.item, selected && styles.selected, !isTile && selected !== undefined && styles.besideMark]}
+      style={[
+        styles.item,
+        selected && styles.selected,
+        !isTile && selected !== undefined && styles.besideMark,
+      ]}
     >
       {isTile ? (
         <>
@@ -64,7 +76,11 @@ export const BookItem = memo(function BookItem({ book, isTile, selected, onPress
       )}
       {selected !== undefined && (
         <View style={[styles.mark, selected && styles.marked]}>
-          <Glyph icon={selected ? CircleCheck : Circle} ink={selected ? 'onFill' : 'faint'} size={24} />
+          <Glyph
+            icon={selected ? CircleCheck : Circle}
+            ink={selected ? 'onFill' : 'faint'}
+            size={24}
+          />
         </View>
       )}
     </Touch>
@@ -77,7 +93,13 @@ const useStyles = themed((palette) =>
     selected: { backgroundColor: palette.accent.wash },
     besideMark: { paddingRight: space.xxl + space.md },
     title: { marginTop: space.sm },
-    mark: { position: 'absolute', top: space.md, right: space.md, borderRadius: corners.round, backgroundColor: palette.card },
+    mark: {
+      position: 'absolute',
+      top: space.md,
+      right: space.md,
+      borderRadius: corners.round,
+      backgroundColor: palette.card,
+    },
     marked: { backgroundColor: palette.fill },
   }),
 );

@@ -35,7 +35,13 @@ export function BookList({ books, header, selection, onPress, onLongPress }: Pro
 
   const renderItem = useCallback(
     ({ item }: { item: Book }) => (
-      <BookItem book={item} isTile={isGrid} selected={selection?.has(item.copy.id)} onPress={onPress} onLongPress={onLongPress} />
+      <BookItem
+        book={item}
+        isTile={isGrid}
+        selected={selection?.has(item.copy.id)}
+        onPress={onPress}
+        onLongPress={onLongPress}
+      />
     ),
     [isGrid, selection, onPress, onLongPress],
   );

@@ -1,4 +1,12 @@
-import { applyBulkEdit, BADGE_KINDS, type BulkEdit, bulkEditChanges, hasBadge, sharedShelves, shareOf } from '@bookbox/rules';
+import {
+  applyBulkEdit,
+  BADGE_KINDS,
+  type BulkEdit,
+  bulkEditChanges,
+  hasBadge,
+  sharedShelves,
+  shareOf,
+} from '@bookbox/rules';
 import type { Copy } from '@bookbox/schemas';
 import Minus from 'lucide-react-native/icons/minus';
 import { type ReactElement, useState } from 'react';
@@ -15,7 +23,13 @@ import { BadgeSwitch } from '../badges/BadgeSwitch';
 import { ShelfPicker } from '../ShelfPicker';
 
 /** Badges and shelves for many copies. Nothing is saved until Save, and Undo takes it all back. */
-export function BulkSheet({ copies, onClose }: { copies: readonly Copy[]; onClose(): void }): ReactElement {
+export function BulkSheet({
+  copies,
+  onClose,
+}: {
+  copies: readonly Copy[];
+  onClose(): void;
+}): ReactElement {
   const { t } = useTranslation(['library', 'common']);
   const [edit, setEdit] = useState<BulkEdit>({});
   const [isSaving, setSaving] = useState(false);
@@ -33,7 +47,10 @@ export function BulkSheet({ copies, onClose }: { copies: readonly Copy[]; onClos
     setSaving(true);
     const { changes, undo } = bulkEditChanges(copies, edit);
     if (changes.length > 0 && (await saveChanges(changes))) {
-      showToast({ text: t('select.changed', { count: changes.length }), undo: () => saveChanges(undo) });
+      showToast({
+        text: t('select.changed', { count: changes.length }),
+        undo: () => saveChanges(undo),
+      });
     }
     onClose();
   }
@@ -43,14 +60,34 @@ export function BulkSheet({ copies, onClose }: { copies: readonly Copy[]; onClos
       <Inline wrap>
         {BADGE_KINDS.map((kind) => {
           const { on, count } = shareOf(edited, (copy) => hasBadge(copy, kind));
-          const detail = on === 'mixed' ? t('select.some', { count, total: copies.length }) : undefined;
-          return <BadgeSwitch key={kind} kind={kind} on={on} detail={detail} onPress={() => choose('badges', { [kind]: on !== true })} />;
+          const detail =
+            on === 'mixed' ? t('select.some', { count, total: copies.length }) : undefined;
+          return (
+            <BadgeSwitch
+              key={kind}
+              kind={kind}
+              on={on}
+              detail={detail}
+              onPress={() => choose('badges', { [kind]: on !== true })}
+            />
+          );
         })}
       </Inline>
-      {common('signed') && <SignedKindChoice value={common('signedKind')} onChange={(kind) => choose('fields', kind)} />}
-      {common('sprayedEdges') && <EdgeKindChoice value={common('edgeKind')} onChange={(kind) => choose('fields', kind)} />}
+      {common('signed') && (
+        <SignedKindChoice
+          value={common('signedKind')}
+          onChange={(kind) => choose('fields', kind)}
+        />
+      )}
+      {common('sprayedEdges') && (
+        <EdgeKindChoice value={common('edgeKind')} onChange={(kind) => choose('fields', kind)} />
+      )}
       <Part title={t('shelves.title')}>
-        <ShelfPicker value={shelves.all} partly={shelves.some} onChange={(ids, id) => choose('shelves', { [id]: ids.includes(id) })} />
+        <ShelfPicker
+          value={shelves.all}
+          partly={shelves.some}
+          onChange={(ids, id) => choose('shelves', { [id]: ids.includes(id) })}
+        />
       </Part>
       <Part title={t('select.status')}>
         <Inline wrap>

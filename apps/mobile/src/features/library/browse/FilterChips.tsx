@@ -1,4 +1,10 @@
-import { BADGE_KINDS, type BadgeKind, type BookFilter, type FilteredBooks, sortByName } from '@bookbox/rules';
+import {
+  BADGE_KINDS,
+  type BadgeKind,
+  type BookFilter,
+  type FilteredBooks,
+  sortByName,
+} from '@bookbox/rules';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,11 +35,22 @@ function GroupChip({ kind, value, counts, onChange }: GroupProps): ReactElement 
   });
   return (
     <>
-      <FilterChip role="button" label={groups.get(value ?? '')?.name ?? all} icon={ChevronDown} on={value !== null} onPress={() => setOpen(true)} />
+      <FilterChip
+        role="button"
+        label={groups.get(value ?? '')?.name ?? all}
+        icon={ChevronDown}
+        on={value !== null}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <SelectSheet<string | null>
           label={t(`${kind}.title`)}
-          choices={[{ value: null, label: all }, ...sortByName([...groups.values()].filter(({ id }) => counts.has(id) || id === value)).map(choice)]}
+          choices={[
+            { value: null, label: all },
+            ...sortByName(
+              [...groups.values()].filter(({ id }) => counts.has(id) || id === value),
+            ).map(choice),
+          ]}
           value={value}
           onChange={onChange}
           onClose={() => setOpen(false)}
@@ -44,11 +61,17 @@ function GroupChip({ kind, value, counts, onChange }: GroupProps): ReactElement 
 }
 
 /** Badges, a shelf and a series, which narrow the list together. */
-export function FilterChips({ shown }: { shown: FilteredBooks & { filter: BookFilter } }): ReactElement {
+export function FilterChips({
+  shown,
+}: {
+  shown: FilteredBooks & { filter: BookFilter };
+}): ReactElement {
   const { t } = useTranslation('library');
   const { badges, shelfId, seriesId } = shown.filter;
   const toggle = (kind: BadgeKind): void =>
-    useBookFilter.setState({ badges: BADGE_KINDS.filter((each) => badges.includes(each) !== (each === kind)) });
+    useBookFilter.setState({
+      badges: BADGE_KINDS.filter((each) => badges.includes(each) !== (each === kind)),
+    });
   return (
     <Inline wrap style={closeRows}>
       {BADGE_KINDS.map((kind) => (
@@ -62,8 +85,18 @@ export function FilterChips({ shown }: { shown: FilteredBooks & { filter: BookFi
           onPress={() => toggle(kind)}
         />
       ))}
-      <GroupChip kind="shelves" value={shelfId} counts={shown.shelfCounts} onChange={(id) => useBookFilter.setState({ shelfId: id })} />
-      <GroupChip kind="series" value={seriesId} counts={shown.seriesCounts} onChange={(id) => useBookFilter.setState({ seriesId: id })} />
+      <GroupChip
+        kind="shelves"
+        value={shelfId}
+        counts={shown.shelfCounts}
+        onChange={(id) => useBookFilter.setState({ shelfId: id })}
+      />
+      <GroupChip
+        kind="series"
+        value={seriesId}
+        counts={shown.seriesCounts}
+        onChange={(id) => useBookFilter.setState({ seriesId: id })}
+      />
     </Inline>
   );
 }

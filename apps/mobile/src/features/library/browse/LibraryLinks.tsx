@@ -16,12 +16,27 @@ export const LibraryLinks = memo(function LibraryLinks({ shelfId, onSelect }: Pr
   const navigation = useNavigation();
   return (
     <Inline wrap gap="none" style={styles.links}>
-      <Action kind="quiet" label={t('shelves.title')} onPress={() => navigation.navigate('Shelves')} />
-      <Action kind="quiet" label={t('series.title')} onPress={() => navigation.navigate('Series')} />
-      <Action kind="quiet" label={t('shelfView')} onPress={() => navigation.navigate('ShelfView', shelfId ? { shelfId } : {})} />
+      <Action
+        kind="quiet"
+        label={t('shelves.title')}
+        onPress={() => navigation.navigate('Shelves')}
+      />
+      <Action
+        kind="quiet"
+        label={t('series.title')}
+        onPress={() => navigation.navigate('Series')}
+      />
+      <Action
+        kind="quiet"
+        label={t('shelfView')}
+        onPress={() => navigation.navigate('ShelfView', shelfId ? { shelfId } : {})}
+      />
       <Action kind="quiet" label={t('select.start')} onPress={onSelect} style={styles.last} />
     </Inline>
   );
 });
 
-const styles = StyleSheet.create({ links: { marginHorizontal: -space.sm }, last: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({
+  links: { marginHorizontal: -space.sm },
+  last: { marginLeft: 'auto' },
+});

@@ -23,7 +23,11 @@ export function SearchRow(): ReactElement {
         <SearchBox label={t('search')} value={search} onChange={setSearch} />
       </Column>
       <IconAction icon={ArrowUpDown} label={t('sort.label')} onPress={() => setSorting(true)} />
-      <IconAction icon={isGrid ? List : LayoutGrid} label={t(isGrid ? 'showList' : 'showGrid')} onPress={() => void useBookView.setState({ isGrid: !isGrid })} />
+      <IconAction
+        icon={isGrid ? List : LayoutGrid}
+        label={t(isGrid ? 'showList' : 'showGrid')}
+        onPress={() => void useBookView.setState({ isGrid: !isGrid })}
+      />
       {isSorting && (
         <SelectSheet
           label={t('sort.label')}

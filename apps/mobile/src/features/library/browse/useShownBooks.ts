@@ -1,4 +1,11 @@
-import { type Book, type BookFilter, filterBooks, type FilteredBooks, prepareSearch, sortBooks } from '@bookbox/rules';
+import {
+  type Book,
+  type BookFilter,
+  filterBooks,
+  type FilteredBooks,
+  prepareSearch,
+  sortBooks,
+} from '@bookbox/rules';
 import { useEffect, useMemo } from 'react';
 import { useRecordMap } from '../../../api/records';
 import { useBookFilter, useBookView } from './browseState';

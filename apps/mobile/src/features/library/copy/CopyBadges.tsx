@@ -45,7 +45,9 @@ export function CopyBadges({ copy }: { copy: Copy }): ReactElement {
     // A slip of the thumb would otherwise lose a recorded number or kind.
     const removed = BADGE_KINDS.find((kind) => hasBadge(copy, kind) && !hasBadge(next, kind));
     if (!removed) return;
-    const before = Object.fromEntries(Object.entries(badgesOf(copy)).filter(([name]) => name in changed));
+    const before = Object.fromEntries(
+      Object.entries(badgesOf(copy)).filter(([name]) => name in changed),
+    );
     showToast({
       text: t('badges.removed', { badge: badgeLabel(copy, removed, t) }),
       undo: () => saveChanges([badgeChange(copy, before)]),

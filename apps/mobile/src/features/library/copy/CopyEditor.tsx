@@ -1,4 +1,11 @@
-import { copyFormChanges, type CopyFormInput, copyFormSchema, type CopyFormValues, duplicateVerdict, parseIsbn } from '@bookbox/rules';
+import {
+  copyFormChanges,
+  type CopyFormInput,
+  copyFormSchema,
+  type CopyFormValues,
+  duplicateVerdict,
+  parseIsbn,
+} from '@bookbox/rules';
 import type { Copy, Edition } from '@bookbox/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
@@ -25,12 +32,20 @@ export function CopyEditor(props: Props): ReactElement {
   const [{ copy, edition, input }] = useState(props);
   const [ownId, setOwnId] = useState(copy?.id);
   const form = useForm({ resolver: zodResolver(copyFormSchema), defaultValues: input });
-  const [title, author, isbn, box] = useWatch({ control: form.control, name: ['title', 'author', 'isbn', 'box'] });
+  const [title, author, isbn, box] = useWatch({
+    control: form.control,
+    name: ['title', 'author', 'isbn', 'box'],
+  });
   const matches = useDuplicates({ title, author, isbn: parseIsbn(isbn), ...box }, ownId);
   const isRepeat = !copy && duplicateVerdict(matches)?.kind === 'owned';
 
   async function save(values: CopyFormValues): Promise<boolean> {
-    const { copyId, changes } = copyFormChanges(values, { copy, edition }, readLibrary(), newStamp());
+    const { copyId, changes } = copyFormChanges(
+      values,
+      { copy, edition },
+      readLibrary(),
+      newStamp(),
+    );
     setOwnId(copyId);
     const saved = await saveChanges(changes);
     if (saved && !copy) showToast({ text: t('form.added', { title: values.title }) });
@@ -38,7 +53,12 @@ export function CopyEditor(props: Props): ReactElement {
   }
 
   return (
-    <FormPage form={form} title={t(copy ? 'copy.edit' : 'form.add')} saveLabel={isRepeat ? t('duplicate.saveAnyway') : undefined} onSave={save}>
+    <FormPage
+      form={form}
+      title={t(copy ? 'copy.edit' : 'form.add')}
+      saveLabel={isRepeat ? t('duplicate.saveAnyway') : undefined}
+      onSave={save}
+    >
       <CopyFields warning={<DuplicateWarning matches={matches} />} />
     </FormPage>
   );

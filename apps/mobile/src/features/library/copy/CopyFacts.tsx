@@ -19,7 +19,13 @@ export function CopyFacts({ book: { copy, edition } }: { book: Book }): ReactEle
           {edition.isbn ? <Fact label={t('copy.isbn')} value={edition.isbn} /> : null}
           {edition.boxName ? <Fact label={t('copy.box')} value={edition.boxName} /> : null}
           <Fact label={t('form.acquiredVia')} value={t(`form.via.${copy.acquiredVia}`)} />
-          {copy.addedAt ? <Fact label={t('copy.added')} value={dateLabel(localDate(Date.parse(copy.addedAt), zone))} detail={source ?? undefined} /> : null}
+          {copy.addedAt ? (
+            <Fact
+              label={t('copy.added')}
+              value={dateLabel(localDate(Date.parse(copy.addedAt), zone))}
+              detail={source ?? undefined}
+            />
+          ) : null}
         </Inline>
       </Panel>
     </Part>

@@ -20,7 +20,13 @@ export function CopyFields({ warning }: { warning: ReactNode }): ReactElement {
     <>
       <FormText name="title" label={t('form.title')} autoCapitalize="words" />
       <FormText name="author" label={t('form.author')} autoCapitalize="words" autoCorrect={false} />
-      <FormText name="isbn" label={t('copy.isbn')} hint={t('form.isbnHint')} keyboardType="numbers-and-punctuation" autoCorrect={false} />
+      <FormText
+        name="isbn"
+        label={t('copy.isbn')}
+        hint={t('form.isbnHint')}
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+      />
       <Controller
         control={control}
         name="box"
@@ -30,7 +36,8 @@ export function CopyFields({ warning }: { warning: ReactNode }): ReactElement {
             error={formState.errors.box?.boxName?.message}
             onChange={(box) => {
               field.onChange(box);
-              if (getValues('acquiredVia') !== 'preorder') setValue('acquiredVia', box.boxName ? 'box' : 'other');
+              if (getValues('acquiredVia') !== 'preorder')
+                setValue('acquiredVia', box.boxName ? 'box' : 'other');
             }}
           />
         )}
@@ -41,15 +48,29 @@ export function CopyFields({ warning }: { warning: ReactNode }): ReactElement {
           control={control}
           name="badges"
           render={({ field, formState }) => (
-            <BadgeEditor value={field.value as Badges} error={formState.errors.badges?.numbered?.message} onChange={field.onChange} />
+            <BadgeEditor
+              value={field.value as Badges}
+              error={formState.errors.badges?.numbered?.message}
+              onChange={field.onChange}
+            />
           )}
         />
       </Part>
       <SeriesFields />
       <Part title={t('shelves.title')}>
-        <Controller control={control} name="shelfIds" render={({ field }) => <ShelfPicker value={field.value ?? []} onChange={field.onChange} />} />
+        <Controller
+          control={control}
+          name="shelfIds"
+          render={({ field }) => (
+            <ShelfPicker value={field.value ?? []} onChange={field.onChange} />
+          )}
+        />
       </Part>
-      <FormChoice name="acquiredVia" label={t('form.acquiredVia')} choices={WAYS.map((value) => ({ value, label: t(`form.via.${value}`) }))} />
+      <FormChoice
+        name="acquiredVia"
+        label={t('form.acquiredVia')}
+        choices={WAYS.map((value) => ({ value, label: t(`form.via.${value}`) }))}
+      />
       <FormTick name="read" label={t('read')} />
     </>
   );

@@ -22,7 +22,11 @@ export function CopySummary({ book }: { book: Book }): ReactElement {
             {titleLabel(edition, t)}
           </Txt>
           {edition.author ? <Txt ink="faint">{edition.author}</Txt> : null}
-          {series ? <Txt type="caption">{index === null ? series : t('copy.inSeries', { name: series, index })}</Txt> : null}
+          {series ? (
+            <Txt type="caption">
+              {index === null ? series : t('copy.inSeries', { name: series, index })}
+            </Txt>
+          ) : null}
         </Column>
         <BadgeRow badges={copy} />
       </Column>

@@ -18,12 +18,19 @@ export function DeleteCopy({ book }: { book: Book }): ReactElement {
   async function remove(): Promise<void> {
     setAsking(false);
     navigation.goBack();
-    if (await saveChanges(removeCopyChanges([book.copy.id], readLibrary()))) showToast({ text: t('copy.deleted') });
+    if (await saveChanges(removeCopyChanges([book.copy.id], readLibrary())))
+      showToast({ text: t('copy.deleted') });
   }
 
   return (
     <>
-      <ListRow icon={Trash} ink="danger" title={t('copy.delete')} trailing={null} onPress={() => setAsking(true)} />
+      <ListRow
+        icon={Trash}
+        ink="danger"
+        title={t('copy.delete')}
+        trailing={null}
+        onPress={() => setAsking(true)}
+      />
       {isAsking && (
         <AskSheet
           destructive

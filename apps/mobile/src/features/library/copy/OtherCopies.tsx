@@ -18,8 +18,14 @@ export function OtherCopies({ book }: { book: Book }): ReactElement | null {
   return (
     <Part title={t('copy.otherCopies')}>
       {matches.slice(0, MOST_LISTED).map((match) => (
-        <Touch key={match.copy.id} onPress={() => navigation.dispatch(StackActions.replace('Copy', { id: match.copy.id }))}>
-          <BookLine book={match} note={match.edition === book.edition ? undefined : matchNote(match, t)} />
+        <Touch
+          key={match.copy.id}
+          onPress={() => navigation.dispatch(StackActions.replace('Copy', { id: match.copy.id }))}
+        >
+          <BookLine
+            book={match}
+            note={match.edition === book.edition ? undefined : matchNote(match, t)}
+          />
         </Touch>
       ))}
     </Part>

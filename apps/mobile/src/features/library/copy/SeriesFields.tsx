@@ -26,7 +26,12 @@ export function SeriesFields(): ReactElement {
       </Inline>
       <Inline wrap>
         {suggestions.map((name) => (
-          <Action key={name} kind="quiet" label={name} onPress={() => setValue('seriesName', name, { shouldDirty: true })} />
+          <Action
+            key={name}
+            kind="quiet"
+            label={name}
+            onPress={() => setValue('seriesName', name, { shouldDirty: true })}
+          />
         ))}
       </Inline>
     </Column>
