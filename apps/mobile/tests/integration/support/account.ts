@@ -2,10 +2,18 @@ import { type Account, type Change, type SharedKind, sharedSchemas } from '@book
 import { act } from '@testing-library/react-native';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { http } from '../../../src/api/http';
+import { queryClient } from '../../../src/api/queryClient';
 import { saveChanges } from '../../../src/api/records';
 import { eraseDeviceData, signInWithCode } from '../../../src/api/session';
 import { syncNow } from '../../../src/api/sync';
 import { useToastMessages } from '../../../src/state/toasts';
+
+// A timer that waits to collect an unused query would keep Jest from exiting.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity, retry: false },
+  mutations: { ...mutations, gcTime: Infinity },
+});
 
 export const READER: Account = {
   id: 'reader',
