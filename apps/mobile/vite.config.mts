@@ -1,5 +1,6 @@
 import babel from '@rolldown/plugin-babel';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const plain = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 const extensions = [...plain.map((extension) => `.web${extension}`), ...plain];
@@ -14,6 +15,18 @@ export default defineConfig(({ mode }) => ({
           rolldown: { filter: { code: /react-native-reanimated|react-native-gesture-handler/ } },
         },
       ],
+    }),
+    // A service worker keeps the app's own files, so that it starts with no network.
+    VitePWA({
+      manifest: false,
+      injectRegister: 'script-defer',
+      workbox: {
+        globPatterns: ['**/*'],
+        maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
+        inlineWorkboxRuntime: true,
+        skipWaiting: true,
+        clientsClaim: true,
+      },
     }),
   ],
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') },

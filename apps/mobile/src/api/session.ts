@@ -117,7 +117,13 @@ async function leave(keep: Partial<SavedSession>): Promise<void> {
 export async function signOut(): Promise<void> {
   const replica = currentReplica();
   if (replica?.mirror.state.getState().queue.length) {
-    await Promise.race([syncNow(), new Promise((done) => setTimeout(done, LAST_SYNC_WAIT_MS))]);
+    await new Promise<void>((done) => {
+      const timer = setTimeout(done, LAST_SYNC_WAIT_MS);
+      void syncNow().then(() => {
+        clearTimeout(timer);
+        done();
+      });
+    });
   }
   const revoked = credentials.revoke(useSession.getState().server);
   await leave({ email: '' });
