@@ -1,0 +1,69 @@
+import { drawBars, SAMPLES_PER_MODULE, type Optics } from './optics';
+import { dot } from './signal';
+import { DIGIT_MODULES, digitStart, DRAWN_DIGITS, firstGlyph, GLYPH_EDGES, GUARD_EDGES } from './symbology';
+import { QUIET, TRACE_LENGTH } from './warp';
+
+/** Every digit as it looks through one set of optics. */
+export interface GlyphSet {
+  shapes: Float64Array[];
+  energies: number[];
+  /** What each pair of neighbours adds to the squared error by blurring into one another. */
+  overlaps: Float64Array;
+  guards: Float64Array;
+  /** The samples by which a shape overhangs its digit on each side. */
+  overhang: number;
+}
+
+const GLYPHS = GLYPH_EDGES.length;
+const PITCH = DIGIT_MODULES * SAMPLES_PER_MODULE;
+const NO_OVERLAPS = new Float64Array(GLYPHS * GLYPHS);
+
+export function drawGlyphs(optics: Optics): GlyphSet {
+  const overhang = Math.ceil(Math.min(QUIET + 1, 2.5 * optics.blur) * SAMPLES_PER_MODULE);
+  const shapes = GLYPH_EDGES.map((edges) =>
+    drawBars(edges, optics, -overhang / SAMPLES_PER_MODULE, PITCH + 2 * overhang),
+  );
+  const overlaps = new Float64Array(GLYPHS * GLYPHS);
+  shapes.forEach((shape, left) => {
+    const tail = shape.subarray(PITCH);
+    for (let right = left < 20 ? 0 : 20; right < (left < 20 ? 20 : GLYPHS); right++) {
+      overlaps[left * GLYPHS + right] = 2 * dot(tail, shapes[right]!);
+    }
+  });
+  const guards = drawBars(GUARD_EDGES, optics, -QUIET, TRACE_LENGTH);
+  return { shapes, energies: shapes.map((shape) => dot(shape, shape)), overlaps, guards, overhang };
+}
+
+/**
+ * The squared error between a trace and any code is `base`, plus a cost for each digit, plus an
+ * overlap for each pair of neighbours. That lets a dynamic programme search all codes at once.
+ */
+export interface DigitCosts {
+  lead: number;
+  base: number;
+  /** Ten for each drawn digit. */
+  digits: Float64Array;
+  overlaps: Float64Array;
+}
+
+export function scoreDigits(dark: Float64Array, glyphs: GlyphSet, lead: number): DigitCosts {
+  const { shapes, energies, guards, overhang, overlaps } = glyphs;
+  const rest = new Float64Array(TRACE_LENGTH);
+  for (let i = 0; i < TRACE_LENGTH; i++) rest[i] = dark[i]! - guards[i]!;
+  const digits = new Float64Array(DRAWN_DIGITS * 10);
+  for (let place = 0; place < DRAWN_DIGITS; place++) {
+    const under = rest.subarray((digitStart(place) + QUIET) * SAMPLES_PER_MODULE - overhang);
+    const first = firstGlyph(lead, place);
+    for (let digit = 0; digit < 10; digit++) {
+      digits[place * 10 + digit] = energies[first + digit]! - 2 * dot(shapes[first + digit]!, under);
+    }
+  }
+  return { lead, base: dot(rest, rest), digits, overlaps };
+}
+
+/** What each digit before `place` adds when `digit` follows it, as a table and a stride. */
+export function overlapsInto(costs: DigitCosts, place: number): { table: Float64Array; at: number; stride: number } {
+  if (place % 6 === 0) return { table: NO_OVERLAPS, at: 0, stride: GLYPHS };
+  const at = firstGlyph(costs.lead, place - 1) * GLYPHS + firstGlyph(costs.lead, place);
+  return { table: costs.overlaps, at, stride: GLYPHS };
+}

@@ -1,0 +1,61 @@
+import type { LuminanceImage } from '../luminance';
+import { locateStripes } from './locate';
+import { readScanline } from './readScanline';
+import { takeScanline, type Band, type Scanline } from './scanline';
+
+const BANDS: Band[] = [
+  { offset: 0, thickness: 0.15, slant: 0 },
+  { offset: -0.22, thickness: 0.1, slant: 0 },
+  { offset: 0.22, thickness: 0.1, slant: 0 },
+  { offset: 0.08, thickness: 0.4, slant: 0 },
+  { offset: -0.38, thickness: 0.06, slant: 0 },
+  { offset: 0.38, thickness: 0.06, slant: 0 },
+  { offset: 0, thickness: 0.1, slant: 0.5 },
+  { offset: 0, thickness: 0.1, slant: -0.5 },
+];
+
+const FIRST_BANDS = BANDS.slice(0, 3);
+
+/** One scanline this sure is believed. Below it, a second scanline must agree. */
+const SURE = 1.6;
+
+/** At most 16 scanlines a frame, the likeliest first. */
+function* scanlines(image: LuminanceImage): Generator<Scanline> {
+  const reach = Math.max(1, Math.round(Math.sqrt(image.width * image.height) / 400));
+  const [first, second] = locateStripes(image, reach);
+  if (first) for (const band of BANDS) yield takeScanline(image, first, band);
+  if (second) for (const band of FIRST_BANDS) yield takeScanline(image, second, band);
+  // Very fine bars, or very blurred ones, show only at another scale.
+  const [third, fourth] = locateStripes(image, reach > 1 ? Math.floor(reach / 2) : 3);
+  if (third) for (const band of FIRST_BANDS) yield takeScanline(image, third, band);
+  if (fourth) for (const band of BANDS.slice(0, 2)) yield takeScanline(image, fourth, band);
+}
+
+/** `readBarcode`, pausing after each scanline so that a phone can answer taps in between. */
+export function* readBarcodeInSteps(image: LuminanceImage): Generator<void, string | null> {
+  const seen = new Set<string>();
+  let otherProduct: string | null = null;
+  for (const line of scanlines(image)) {
+    const verdict = readScanline(line);
+    if (verdict && verdict.confidence >= 1) {
+      const { code, confidence } = verdict;
+      if (confidence >= SURE || seen.has(code)) {
+        if (/^97[89]/.test(code)) return code;
+        // Some covers carry a shop's code beside the book's own.
+        otherProduct = code;
+      }
+      seen.add(code);
+    }
+    yield;
+  }
+  return otherProduct;
+}
+
+/** The 13 digits of the EAN-13 or UPC-A in a frame, a book's for preference. Null if in doubt. */
+export function readBarcode(image: LuminanceImage): string | null {
+  const steps = readBarcodeInSteps(image);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
