@@ -46,7 +46,7 @@ export function addResource(api: Api, services: Services, kind: RecordKind): voi
   const one = { path: `${path}/{id}`, tags: [kind] };
   const many = { path, tags: [kind] };
   const describe = api.openAPIRegistry.registerPath.bind(api.openAPIRegistry);
-  const ownerOf = (c: Context<ApiEnv>) => (isOwn ? c.var.account.id : null);
+  const ownerOf = (c: Context<ApiEnv>) => (isOwn ? c.get('account').id : null);
 
   function found(c: Context<ApiEnv>, id = c.req.param('id') ?? '') {
     const row = store.get(ownerOf(c), kind, id);
@@ -60,8 +60,9 @@ export function addResource(api: Api, services: Services, kind: RecordKind): voi
   api.get(path, (c) => {
     const { limit, cursor = '' } = parsed(listQuerySchema, c.req.query());
     const rows = store.page(ownerOf(c), kind, cursor, limit + 1);
-    const nextCursor = JSON.stringify(rows.length > limit ? rows[limit - 1]?.[0] : null);
-    const items = rows.slice(0, limit).map(([, body]) => body);
+    const items = rows.slice(0, limit);
+    const last = rows.length > limit ? JSON.parse(items.at(-1) ?? '') : undefined;
+    const nextCursor = JSON.stringify(last?.id ?? null);
     return c.body(`{"items":[${items.join(',')}],"nextCursor":${nextCursor}}`, 200, JSON_TYPE);
   });
 

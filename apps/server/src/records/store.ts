@@ -20,18 +20,16 @@ export interface StoredRecord {
 }
 
 function createStore({ $client: sqlite }: Db) {
-  const ofKind = 'from records where owner is ? and kind = ?';
+  // A unary plus keeps SQLite from planning the query again for each value.
+  const ofKind = 'from records where owner is +? and kind = +?';
   const live = `${ofKind} and body is not null`;
   const find = sqlite.prepare<
     unknown[],
     { seq: number; body: string | null; stamps: string | null }
   >(`select seq, body, stamps ${ofKind} and id = ?`);
-  // A unary plus keeps SQLite from planning the query again for each value.
   const page = sqlite
-    .prepare<unknown[], [id: string, body: string]>(
-      `select id, body ${live} and id > +? order by id limit +?`,
-    )
-    .raw();
+    .prepare<unknown[], string>(`select body ${live} and id > +? order by id limit +?`)
+    .pluck();
   const children = sqlite.prepare<unknown[], string>(`select body ${live} and parent = ?`).pluck();
   const count = sqlite.prepare<unknown[], number>(`select count(*) ${live}`).pluck();
   const remove = sqlite.prepare(`delete ${ofKind} and id = ?`);
@@ -52,9 +50,9 @@ function createStore({ $client: sqlite }: Db) {
       return JSON.parse(find.get(owner, kind, id)?.body ?? 'null') ?? undefined;
     },
     list<K extends RecordKind>(owner: Owner, kind: K): Row<K>[] {
-      return page.all(owner, kind, '', -1).map(([, body]) => JSON.parse(body));
+      return page.all(owner, kind, '', -1).map((body) => JSON.parse(body));
     },
-    /** Ids with their JSON text, in order of id. */
+    /** Rows as JSON text, in order of id. */
     page: (owner: Owner, kind: RecordKind, afterId: string, limit: number) =>
       page.all(owner, kind, afterId, limit),
     childrenOf<K extends RecordKind>(owner: Owner, kind: K, parentId: string): Row<K>[] {
