@@ -1,7 +1,7 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { signedInOnly } from './auth/guards';
 import type { Api, ApiEnv } from './http/api';
-import { limitBodies, limitSignInBodies, logRequests, secureReplies } from './http/protect';
+import { limitBodies, limitSignInBodies } from './http/bodyLimits';
 import { answerErrors, invalidInput, notFound } from './http/refusal';
 import { publicAreas, signedInAreas } from './routes';
 import type { Services } from './services';
@@ -16,7 +16,6 @@ export function createApi(services: Services): Api {
   api.onError(answerError);
   api.notFound((c) => answerError(notFound(), c));
 
-  api.use(logRequests(services), secureReplies);
   api.use('/auth/*', limitSignInBodies(services.limits));
   for (const addArea of publicAreas) addArea(api, services);
   api.use(signedInOnly(services), limitBodies(services.limits));

@@ -59,16 +59,16 @@ test('a body over the limit is refused, with the limit', async () => {
 });
 
 test('every refusal has one shape and the security headers', async () => {
-  const { signIn, stranger, fetch } = serverForTest();
-  const ada = await signIn(email);
+  const { signIn, listen } = serverForTest();
+  const [{ headers }, url] = [await signIn(email), await listen()];
   const json = { 'content-type': 'application/json' };
   const replies = [
-    await stranger.raw('/me'),
-    await ada.raw('/nowhere'),
-    await ada.raw('/isbn/123'),
-    await fetch('/auth/code', { method: 'POST', headers: json, body: '{"email":' }),
-    await fetch('/auth/code', { method: 'POST', headers: json, body: 'null' }),
-    await fetch('/auth/code', { method: 'POST', body: email }),
+    await fetch(`${url}/me`),
+    await fetch(`${url}/nowhere`, { headers }),
+    await fetch(`${url}/isbn/123`, { headers }),
+    await fetch(`${url}/auth/code`, { method: 'POST', headers: json, body: '{"email":' }),
+    await fetch(`${url}/auth/code`, { method: 'POST', headers: json, body: 'null' }),
+    await fetch(`${url}/auth/code`, { method: 'POST', body: email }),
   ];
   expect(replies.map(({ status }) => status)).toEqual([401, 404, 400, 400, 400, 415]);
   for (const reply of replies) {

@@ -1,6 +1,7 @@
 import type { RefusalBody } from '@bookbox/schemas';
 import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
+import { routePath } from 'hono/route';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
@@ -73,6 +74,8 @@ function toRefusal(error: Error, log: Logger): Refusal {
 export function answerErrors(log: Logger): ErrorHandler {
   return (error, c) => {
     const { status, code, message, headers } = toRefusal(error, log);
+    // The route's pattern and never its path, which can hold an ISBN or a record's id.
+    log.info({ method: c.req.method, route: routePath(c, -1), status, code }, 'refused');
     return c.json({ code, message } satisfies RefusalBody, status, headers);
   };
 }

@@ -58,7 +58,10 @@ export function addResource(api: Api, services: Services, kind: RecordKind): voi
   const listed = jsonReply(listSchema, 'In order of id');
   describe({ ...many, method: 'get', request: { query: listQuerySchema }, responses: listed });
   api.get(path, (c) => {
-    const { limit, cursor = '' } = parsed(listQuerySchema, c.req.query());
+    const { limit, cursor = '' } = parsed(listQuerySchema, {
+      limit: c.req.query('limit'),
+      cursor: c.req.query('cursor'),
+    });
     const rows = store.page(ownerOf(c), kind, cursor, limit + 1);
     const items = rows.slice(0, limit);
     const last = rows.length > limit ? JSON.parse(items.at(-1) ?? '') : undefined;
