@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { copyFile, cp, mkdir, mkdtemp, open, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join, sep } from 'node:path';
 import { assertKnownVersion } from '../db/open';
@@ -45,7 +45,7 @@ export async function restore(source: string, live: DataPaths): Promise<void> {
   const partialDatabase = `${live.databaseFile}.partial`;
   await rm(partialDatabase, { force: true });
   await snapshot(saved.databaseFile, partialDatabase);
-  await copyPhotos(saved, live, true);
+  await copyPhotos(saved, live);
   await copyFile(saved.secretFile, live.secretFile);
   await flushFiles(live.dataDir);
   await rename(partialDatabase, live.databaseFile);
@@ -83,10 +83,20 @@ async function snapshot(from: string, to: string): Promise<void> {
   copy.close();
 }
 
-async function copyPhotos(from: DataPaths, to: DataPaths, force = false): Promise<void> {
+/** A photo never changes, but an earlier pass may have caught it half written. */
+function needsCopy(from: string, to: string): boolean {
+  const [source, copy] = [from, to].map((path) => statSync(path, { throwIfNoEntry: false }));
+  return source !== undefined && (source.isDirectory() || source.size !== copy?.size);
+}
+
+async function copyPhotos(from: DataPaths, to: DataPaths): Promise<void> {
   for (let triesLeft = 20; existsSync(from.photosDir); triesLeft--) {
     try {
-      return await cp(from.photosDir, to.photosDir, { recursive: true, force, dereference: true });
+      return await cp(from.photosDir, to.photosDir, {
+        recursive: true,
+        filter: needsCopy,
+        dereference: true,
+      });
     } catch (error) {
       // The server deleted a photo between its listing and its copy.
       if (!isSystemError(error) || error.code !== 'ENOENT' || triesLeft === 0) throw error;
