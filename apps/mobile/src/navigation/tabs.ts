@@ -1,10 +1,16 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import LibraryBig from 'lucide-react-native/icons/library-big';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { DashboardScreen } from '../screens/skips/DashboardScreen';
+import { SpendingScreen } from '../screens/spending/SpendingScreen';
 
 /** In the order they are shown. */
 export const tabRoutes = {
   Dashboard: { screen: DashboardScreen, path: 'dashboard', icon: LayoutDashboard },
+  Calendar: { screen: CalendarScreen, path: 'calendar', icon: CalendarDays },
   Library: { screen: LibraryScreen, path: 'library', icon: LibraryBig },
+  Spending: { screen: SpendingScreen, path: 'spending', icon: Wallet },
 };

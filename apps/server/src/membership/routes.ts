@@ -9,15 +9,15 @@ const path = '/membership';
 const responses = jsonReply(entitlementSchema, 'The membership as it now stands');
 
 export function addMembershipRoutes(api: Api, services: Services): void {
-  const canPurchase = services.settings.localPurchases;
+  const { settings } = services;
 
   function entitlementOf(userId: string): Entitlement {
     const { isMember, memberUntil } = readAccount(services, userId);
-    return { isMember, memberUntil, canPurchase };
+    return { isMember, memberUntil, canPurchase: settings.localPurchases };
   }
 
   function setLastDay(userId: string, memberUntil: string | null): Entitlement {
-    if (!canPurchase) {
+    if (!settings.localPurchases) {
       const message = 'On this server, only its operator can change a membership.';
       throw new Refusal(403, 'purchases_off', message);
     }

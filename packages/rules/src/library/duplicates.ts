@@ -40,7 +40,7 @@ export function indexDuplicates(books: readonly Book[]): DuplicateIndex {
 }
 
 /** By name too, since a private box gets a new id when it is added again. */
-function isSameBox(query: BookQuery, edition: Edition): boolean {
+export function isSameBox(query: BookQuery, edition: Edition): boolean {
   if (query.boxId && query.boxId === edition.boxId) return true;
   return !!query.boxName && nameKey(query.boxName) === nameKey(edition.boxName);
 }

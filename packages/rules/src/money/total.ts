@@ -32,6 +32,15 @@ export function totalOf(prices: readonly Priced[], settings: MoneySettings): Tot
   return { currency: home, amount, unconverted };
 }
 
+/** One of so many equal shares. */
+export function shareOf({ currency, amount, unconverted }: Total, shares: number): Total {
+  return {
+    currency,
+    amount: Math.round(amount / shares),
+    unconverted: unconverted.map((part) => ({ ...part, amount: Math.round(part.amount / shares) })),
+  };
+}
+
 export function isZeroTotal(total: Total): boolean {
   return total.amount === 0 && total.unconverted.length === 0;
 }

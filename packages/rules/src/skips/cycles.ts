@@ -5,7 +5,7 @@ import { CADENCE_MONTHS, cycleDates, termsFor, type CycleDates } from './dates';
 import type { TermsHistory } from './policy';
 
 /** Far enough to see a skip used today come back, at any cadence. */
-const MONTHS_AHEAD = 16;
+export const MONTHS_AHEAD = 16;
 
 export interface Cycle extends CycleDates {
   subscriptionId: string;

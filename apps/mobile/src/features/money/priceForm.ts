@@ -18,7 +18,7 @@ import {
   type Priced,
 } from '@bookbox/schemas';
 import { z } from 'zod';
-import { readRecordMap } from '../../api/records';
+import { readSettings } from '../../api/records';
 
 const valuesSchema = z.object({
   price: z.string(),
@@ -84,7 +84,7 @@ export function priceToForm(
 
 /** Makes the currency shown beside the first price the home currency; later it changes nothing. */
 export function homeCurrencyChanges(entered: EnteredPrice | null): Change[] {
-  if (!entered || readRecordMap('settings').get(SETTINGS_ID)?.currency) return [];
+  if (!entered || readSettings().currency) return [];
   const fields = { currency: entered.home };
   return [{ op: 'put', kind: 'settings', id: SETTINGS_ID, fields, onlyIf: { currency: null } }];
 }

@@ -4,3 +4,7 @@ export { session } from './session';
 export { policy } from './policy';
 export { importing } from './importing';
 export { library } from './library';
+export { calendar } from './calendar';
+export { spending } from './spending';
+export { preorders } from './preorders';
+export { membership } from './membership';

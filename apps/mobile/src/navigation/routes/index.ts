@@ -1,6 +1,10 @@
 import { libraryRoutes } from './library';
+import { membershipRoutes } from './membership';
+import { spendingRoutes } from './spending';
 
 /** Every screen above the tabs, with the path that links to it. One file an area. */
 export const stackRoutes = {
   ...libraryRoutes,
+  ...membershipRoutes,
+  ...spendingRoutes,
 };

@@ -1,0 +1,34 @@
+import { firstBusyDay, type Agenda } from '@bookbox/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
+import { Part } from '../../components/Part';
+import { dateLabel } from '../../locales/dates';
+import { AgendaRow } from './AgendaRow';
+
+interface Props {
+  date: string;
+  agenda: Agenda;
+  zone: string;
+  onChoose(date: string): void;
+}
+
+export function DayAgenda({ date, agenda, zone, onChoose }: Props): ReactElement {
+  const { t } = useTranslation('calendar');
+  const items = agenda.get(date);
+  const next = firstBusyDay(agenda, date);
+  return (
+    <Part title={dateLabel(date, 'spoken')}>
+      <Panel flush>
+        {items?.map((item) => <AgendaRow key={item.kind + item.id} item={item} zone={zone} />) ?? (
+          <ListRow
+            title={t('freeDay')}
+            detail={next ? t('nextDay', { date: dateLabel(next, 'weekday') }) : t('freeMonth')}
+            onPress={next ? () => onChoose(next) : undefined}
+          />
+        )}
+      </Panel>
+    </Part>
+  );
+}

@@ -1,0 +1,100 @@
+import { space } from '@bookbox/design';
+import { boxFigures, type BoxState } from '@bookbox/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRecordMap, useSettings } from '../../api/records';
+import { Panel } from '../../components/Panel';
+import { Txt } from '../../components/Txt';
+import { themed } from '../../theme/palette';
+import { useBooks } from '../library/useBooks';
+import { COMPARE_ROWS, compareCells } from './compareRows';
+
+/** Each row's name sits above its cells, which leaves a phone's width to four boxes. */
+export function CompareTable({ boxes }: { boxes: readonly BoxState[] }): ReactElement {
+  const { t } = useTranslation('membership');
+  const styles = useStyles();
+  const [books, reviews, settings] = [useBooks(), useRecordMap('reviews'), useSettings()];
+  const columns = boxes.map((box) => {
+    const { id, name } = box.subscription;
+    const figures = boxFigures(box, { books, review: reviews.get(id) }, settings);
+    return { id, name, cells: compareCells(figures, t) };
+  });
+  const type = columns.length > 2 ? 'smallStrong' : 'strong';
+  return (
+    <Panel flush role="table" aria-label={t('compare.title')}>
+      <View role="row" style={styles.row}>
+        {columns.map(({ id, name }) => (
+          <Txt
+            key={id}
+            role="columnheader"
+            type={type}
+            ink="accent"
+            numberOfLines={3}
+            style={styles.cell}
+          >
+            {name}
+          </Txt>
+        ))}
+      </View>
+      {COMPARE_ROWS.map((row) => (
+        <View key={row} role="row" style={[styles.row, styles.ruled]}>
+          <Txt role="rowheader" type="caption" style={styles.name}>
+            {t(`compare.rows.${row}`)}
+          </Txt>
+          {columns.map(
+            ({
+              id,
+              name,
+              cells: {
+                [row]: { value, detail },
+              },
+            }) => (
+              <View
+                key={id}
+                accessible
+                role="cell"
+                aria-label={[
+                  name,
+                  t(`compare.rows.${row}`),
+                  ...(value ? [value, detail] : [t('compare.none')]),
+                ]
+                  .filter(Boolean)
+                  .join(', ')}
+                style={styles.cell}
+              >
+                {value ? (
+                  <Txt type={type}>{value}</Txt>
+                ) : (
+                  <Txt type="small" ink="faint">
+                    {t('compare.none')}
+                  </Txt>
+                )}
+                {value && detail ? (
+                  <Txt type="small" ink="faint">
+                    {detail}
+                  </Txt>
+                ) : null}
+              </View>
+            ),
+          )}
+        </View>
+      ))}
+    </Panel>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: space.sm,
+      paddingHorizontal: space.md,
+      paddingVertical: space.sm,
+    },
+    ruled: { borderTopWidth: 1, borderColor: palette.line },
+    name: { width: '100%' },
+    cell: { flex: 1, minWidth: 1 },
+  }),
+);

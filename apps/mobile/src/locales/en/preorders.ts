@@ -1,0 +1,56 @@
+export const preorders = {
+  title: 'Preorders and wishlist',
+  show: 'Show',
+  lists: {
+    ordered: {
+      name: 'Preorders',
+      add: 'Add a preorder',
+      empty: 'No preorders yet',
+      emptyBody:
+        'Add an order from any store. It counts in Spending, and its date goes on the Calendar.',
+    },
+    wishlist: {
+      name: 'Wishlist',
+      add: 'Add a wish',
+      empty: 'Nothing on your wishlist',
+      emptyBody: 'Keep the editions you have not ordered yet here. They cost nothing until you do.',
+    },
+  },
+  statuses: {
+    wishlist: 'Wishlist',
+    ordered: 'Ordered',
+    shipped: 'Shipped',
+    received: 'Received',
+    cancelled: 'Cancelled',
+  },
+  expected: 'Expected {{date}}',
+  ordered: 'Ordered {{date}}',
+  inLibrary: 'In your library',
+  addCopy: 'Add copy',
+  addCopyOf: 'Add copy of {{title}}',
+  form: {
+    add: { order: 'Add a preorder', wish: 'Add a wish' },
+    edit: { order: 'Edit preorder', wish: 'Edit wish' },
+    status: 'Status',
+    title: 'Title',
+    author: 'Author',
+    isbn: 'ISBN (optional)',
+    store: 'Store',
+    priceHint: 'With shipping and tax, if you want them counted.',
+    wishPriceHint: 'Leave it empty if you do not know it yet.',
+    orderedAt: 'Order date',
+    orderedHint: 'Spending counts the price in this month.',
+    expectedAt: 'Expected date',
+    saved: 'Saved to your preorders',
+    wishSaved: 'Saved to your wishlist',
+  },
+  received: {
+    title: 'Add it to your library?',
+    body: 'The preorder is saved as received. Add the copy to record its badges and shelves.',
+    later: 'Not now',
+  },
+  delete: {
+    title: 'Delete this from Book Box?',
+    body: 'It leaves your list and your spending. An order with the store is not cancelled, and a copy in your library stays.',
+  },
+} as const;

@@ -1,0 +1,36 @@
+import { sortByName } from '@bookbox/rules';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRecordMap, useRecords } from '../../api/records';
+import { Page } from '../../components/Page';
+import { PageList } from '../../components/PageList';
+import { MeasurePicker } from '../../features/membership/MeasurePicker';
+import { ReviewCard } from '../../features/membership/ReviewCard';
+import { TooFewBoxesPage } from '../../features/membership/TooFewBoxesPage';
+import { UpsellPage } from '../../features/membership/UpsellPage';
+import { useIsMember } from '../../features/membership/useIsMember';
+
+export function ReviewScreen(): ReactElement {
+  const { t } = useTranslation('membership');
+  const isMember = useIsMember();
+  const subscriptions = useRecords('subscriptions');
+  const reviews = useRecordMap('reviews');
+  const boxes = useMemo(() => sortByName(subscriptions), [subscriptions]);
+  if (!isMember) return <UpsellPage feature="review" />;
+  if (boxes.length === 0) return <TooFewBoxesPage feature="review" />;
+
+  const measures = boxes.map(({ id }) => reviews.get(id)).find(Boolean)?.measures;
+  return (
+    <Page fill title={t('review.title')}>
+      <PageList
+        data={measures ? boxes : []}
+        extraData={measures}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={<MeasurePicker measures={measures ?? []} />}
+        renderItem={({ item }) =>
+          measures ? <ReviewCard subscription={item} measures={measures} /> : null
+        }
+      />
+    </Page>
+  );
+}

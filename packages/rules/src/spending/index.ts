@@ -1,0 +1,4 @@
+export * from './compare';
+export * from './ledger';
+export * from './periods';
+export * from './preorders';
