@@ -8,7 +8,7 @@ import type { Services } from '../services';
 import type { Verdict } from './source';
 import { queueSources } from './sources';
 
-const SHOWN_PER_SOURCE = 50;
+const SHOWN_PER_SOURCE = 20;
 
 const params = z.object({ id: z.string().max(300) });
 

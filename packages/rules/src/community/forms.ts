@@ -5,6 +5,7 @@ import {
   idSchema,
   revealSchema,
   saleEventSchema,
+  type Waitlist,
   waitlistSchema,
 } from '@bookbox/schemas';
 import { z } from 'zod';
@@ -87,4 +88,11 @@ export function waitlistFormSchema(today: string) {
     })
     .transform((entry): z.input<typeof waitlistSchema> => entry)
     .pipe(waitlistSchema);
+}
+
+type WaitlistInput = z.input<ReturnType<typeof waitlistFormSchema>>;
+
+export function waitlistFormInput(entry?: Waitlist): WaitlistInput {
+  const blank = { boxId: null, name: '', joinedAt: null, admittedAt: null, shared: false };
+  return { ...blank, ...entry, position: String(entry?.position ?? '') };
 }

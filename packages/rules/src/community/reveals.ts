@@ -1,6 +1,6 @@
 import type { Box, Reveal, Subscription } from '@bookbox/schemas';
 import { perRecord } from '../library/books';
-import { monthOf } from '../time/calendar';
+import { addMonths, monthOf } from '../time/calendar';
 import { type Clock, today } from '../time/zones';
 
 /** Never by title, which would say something about a covered one. */
@@ -50,4 +50,9 @@ export function upcomingReveals(
     .sort(
       (a, b) => Number(b.subscribed) - Number(a.subscribed) || a.box.name.localeCompare(b.box.name),
     );
+}
+
+/** The months that a reveal can be proposed for: this one and the eleven after it. */
+export function revealMonths(clock: Clock): string[] {
+  return Array.from({ length: 12 }, (_, ahead) => addMonths(monthOf(today(clock)), ahead));
 }

@@ -74,7 +74,7 @@ export function copyFormInput(
 }
 
 /** Only what differs is saved, so that another device's edit of the other fields survives. */
-function changedFields<Values extends object>(
+export function changedFields<Values extends object>(
   values: Values,
   before: NoInfer<Values>,
 ): Partial<Values> {

@@ -1,0 +1,16 @@
+import { perRecord } from '@bookbox/rules';
+import type { Box } from '@bookbox/schemas';
+import { useRecords } from '../../api/records';
+import type { Choice } from '../../components/fields/ChoiceBox';
+
+const byName = perRecord((boxes: readonly Box[]) =>
+  [...boxes].sort((a, b) => a.name.localeCompare(b.name)),
+);
+
+export function useCatalogBoxes(): readonly Box[] {
+  return byName(useRecords('boxes'));
+}
+
+export function useCatalogChoices(): Choice<string>[] {
+  return useCatalogBoxes().map(({ id, name }) => ({ value: id, label: name }));
+}

@@ -1,0 +1,65 @@
+export const account = {
+  more: {
+    groups: {
+      boxes: 'Boxes',
+      collection: 'Collection',
+      members: 'For members',
+      account: 'Account',
+    },
+    links: {
+      Reveals: 'Reveals',
+      Sales: 'Drops and sales',
+      Waitlists: 'Waitlists',
+      Catalog: 'Catalog',
+      Moderation: 'Moderation',
+      Preorders: 'Preorders and wishlist',
+      Shelves: 'Shelves',
+      Series: 'Series',
+      ShelfView: 'Shelf view',
+      Import: 'Import',
+      Review: 'Review',
+      Compare: 'Compare',
+      Reminders: 'Reminders',
+      Membership: 'Membership',
+      Settings: 'Settings',
+    },
+    independent:
+      'Book Box is independent of the box companies. It never skips, cancels or buys anything for you.',
+  },
+  settings: {
+    title: 'Settings',
+    remindersDetail: 'Notification permission, default days and hour',
+    memberUntil: 'Member until {{date}}',
+    notMember: 'Adds Review and Compare. Everything else is free.',
+    data: 'Your data',
+    account: 'Account',
+  },
+  export: {
+    json: 'Export everything',
+    jsonDetail: 'All your records as JSON, without the photo files',
+    csv: 'Export the library',
+    csvDetail: 'A CSV file for a spreadsheet',
+    done: 'Exported {{name}}.',
+    failed: 'The file was not saved. {{reason}}',
+  },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    body: 'Reminders stop on this device until you sign in again.',
+    unsent_one:
+      '{{count}} change has not reached the server. It stays on this device, and is sent when you next sign in here.',
+    unsent_other:
+      '{{count}} changes have not reached the server. They stay on this device, and are sent when you next sign in here.',
+  },
+  erase: {
+    label: 'Delete account',
+    title: 'Delete your account?',
+    body: 'Every record and photo of yours is removed from the server and from this device, and reminders stop. This cannot be undone.',
+    continuesTitle: 'Your real subscriptions continue',
+    continues: 'Nothing is sent to any box company. To cancel a box, do so on its own site.',
+    type: 'Type {{word}} to confirm',
+    confirm: 'Delete for good',
+    done: 'Your account has been deleted.',
+    leftovers: 'Your account has been deleted, but this device could not be cleared. {{reason}}',
+  },
+} as const;

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import Gem from 'lucide-react-native/icons/gem';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../api/records';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { Part } from '../../components/Part';
+import { DeleteAccountSheet } from '../../features/account/DeleteAccountSheet';
+import { ExportRows } from '../../features/account/ExportRows';
+import { SignOutSheet } from '../../features/account/SignOutSheet';
+import { HomeCurrencyField } from '../../features/money/HomeCurrencyField';
+import { dateLabel } from '../../locales/dates';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const { email, isMember, memberUntil } = useAccount();
+  const [asking, setAsking] = useState<'signOut' | 'erase'>();
+  const close = (): void => setAsking(undefined);
+  const membership =
+    isMember && memberUntil
+      ? t('settings.memberUntil', { date: dateLabel(memberUntil) })
+      : t('settings.notMember');
+
+  return (
+    <Page title={t('settings.title')}>
+      <HomeCurrencyField />
+      <Panel flush>
+        <ListRow
+          icon={Bell}
+          title={t('more.links.Reminders')}
+          detail={t('settings.remindersDetail')}
+          onPress={() => navigation.navigate('Reminders')}
+        />
+        <ListRow
+          icon={Gem}
+          title={t('more.links.Membership')}
+          detail={membership}
+          onPress={() => navigation.navigate('Membership')}
+        />
+      </Panel>
+      <Part title={t('settings.data')}>
+        <Panel flush>
+          <ExportRows />
+        </Panel>
+      </Part>
+      <Part title={t('settings.account')}>
+        <Panel flush>
+          <ListRow
+            icon={LogOut}
+            title={t('signOut.label')}
+            detail={email}
+            onPress={() => setAsking('signOut')}
+          />
+          <ListRow
+            icon={Trash}
+            ink="danger"
+            title={t('erase.label')}
+            onPress={() => setAsking('erase')}
+          />
+        </Panel>
+      </Part>
+      {asking === 'signOut' && <SignOutSheet onClose={close} />}
+      {asking === 'erase' && <DeleteAccountSheet onClose={close} />}
+    </Page>
+  );
+}
