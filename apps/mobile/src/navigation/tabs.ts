@@ -3,6 +3,10 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import { MoreScreen } from '../screens/account/MoreScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { DashboardScreen } from '../screens/skips/DashboardScreen';
 import { SpendingScreen } from '../screens/spending/SpendingScreen';
@@ -13,4 +17,5 @@ export const tabRoutes = {
   Calendar: { screen: CalendarScreen, path: 'calendar', icon: CalendarDays },
   Library: { screen: LibraryScreen, path: 'library', icon: LibraryBig },
   Spending: { screen: SpendingScreen, path: 'spending', icon: Wallet },
+  More: { screen: MoreScreen, path: 'more', icon: Ellipsis },
 };

@@ -8,3 +8,6 @@ export { calendar } from './calendar';
 export { spending } from './spending';
 export { preorders } from './preorders';
 export { membership } from './membership';
+export { account } from './account';
+export { catalog } from './catalog';
+export { community } from './community';

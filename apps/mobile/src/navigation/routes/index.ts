@@ -1,9 +1,11 @@
+import { communityRoutes } from './community';
 import { libraryRoutes } from './library';
 import { membershipRoutes } from './membership';
 import { spendingRoutes } from './spending';
 
 /** Every screen above the tabs, with the path that links to it. One file an area. */
 export const stackRoutes = {
+  ...communityRoutes,
   ...libraryRoutes,
   ...membershipRoutes,
   ...spendingRoutes,
