@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import BookUp from 'lucide-react-native/icons/book-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Action } from '../../components/Action';
+import { ListRow } from '../../components/ListRow';
 
 /** The catalog finds editions by ISBN, so one without it cannot be offered. */
 export function OfferEdition({ edition }: { edition: Edition }): ReactElement | null {
@@ -11,9 +11,9 @@ export function OfferEdition({ edition }: { edition: Edition }): ReactElement | 
   const navigation = useNavigation();
   if (!edition.isbn) return null;
   return (
-    <Action
+    <ListRow
       icon={BookUp}
-      label={t('propose.edition')}
+      title={t('propose.edition')}
       onPress={() => navigation.navigate('EditionOffer', { editionId: edition.id })}
     />
   );

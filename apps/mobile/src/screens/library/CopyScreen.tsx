@@ -13,6 +13,7 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
+import { OfferEdition } from '../../features/catalog/OfferEdition';
 import { importedLabel } from '../../features/library/bookLabels';
 import { CopyBadges } from '../../features/library/copy/CopyBadges';
 import { CopyFacts } from '../../features/library/copy/CopyFacts';
@@ -65,6 +66,7 @@ export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
           title={t('copy.another')}
           onPress={() => navigation.navigate('CopyForm', { editionId: edition.id })}
         />
+        <OfferEdition edition={edition} />
         <DeleteCopy book={book} />
       </Panel>
     </Page>
