@@ -10,3 +10,4 @@ export {
 } from './edges/geometry';
 export type { Pixels } from './edges/planes';
 export * from './straighten/straighten';
+export { readBarcode, readBarcodeInSteps } from './barcode/readBarcode';

@@ -35,4 +35,3 @@ export function findBarEdges({ light, from, to }: Scanline): BarEdge[] {
   }
   return edges;
 }
-

@@ -54,7 +54,8 @@ export function likeliestValidCode(costs: DigitCosts, except = ''): Guess {
       const row = at + (state === SAME ? Number(except[place]) : state % 10) * stride;
       for (let digit = 0; digit < 10; digit++) {
         const error = sofar + table[row + digit]! + costs.digits[place * 10 + digit]!;
-        const to = state === SAME && digit === sameDigit ? SAME : ((sum + weight * digit) % 10) * 10 + digit;
+        const to =
+          state === SAME && digit === sameDigit ? SAME : ((sum + weight * digit) % 10) * 10 + digit;
         if (error >= next[to]!) continue;
         next[to] = error;
         from[place * 101 + to] = state;

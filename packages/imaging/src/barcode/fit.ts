@@ -21,9 +21,11 @@ export interface Fit extends Hypothesis {
 }
 
 /** Sharp bars show glare and shadow up close; blurred ones need a wider view to tell them apart. */
-export const lightingRadius = (blur: number): number => Math.round((2 + 6 * blur) * SAMPLES_PER_MODULE);
+export const lightingRadius = (blur: number): number =>
+  Math.round((2 + 6 * blur) * SAMPLES_PER_MODULE);
 
-const drawCode = (edges: number[], optics: Optics): Float64Array => drawBars(edges, optics, -QUIET, TRACE_LENGTH);
+const drawCode = (edges: number[], optics: Optics): Float64Array =>
+  drawBars(edges, optics, -QUIET, TRACE_LENGTH);
 
 /** Fits the shades of paper and ink around each sample, and measures what is left over. */
 export function compare(totals: Float64Array, { code, warp, optics, tone }: Hypothesis): Fit {
@@ -60,7 +62,13 @@ export function refine(totals: Float64Array, fit: Fit): Fit {
     for (let i = 0; i < TRACE_LENGTH; i++) drawn[i] = (drawn[i]! - from[i]!) / by;
     return drawn;
   };
-  const shift = change(drawCode(edges.map((edge) => edge + NUDGE), optics), NUDGE);
+  const shift = change(
+    drawCode(
+      edges.map((edge) => edge + NUDGE),
+      optics,
+    ),
+    NUDGE,
+  );
   const columns = [
     change(drawCode(edges, { ...optics, blur: optics.blur + NUDGE }), NUDGE),
     change(drawCode(edges, { ...optics, flatness: optics.flatness + 1 }), 0.25),
@@ -71,7 +79,11 @@ export function refine(totals: Float64Array, fit: Fit): Fit {
     TRACE_SHAPES[0]!,
     ...TRACE_SHAPES.map((shape) => product(shape, shift)),
   ];
-  const [blur = 0, flatness = 0, spread = 0, tone = 0, , , ...moves] = leastSquares(columns, change(dark.slice(), 1), 0.05);
+  const [blur = 0, flatness = 0, spread = 0, tone = 0, , , ...moves] = leastSquares(
+    columns,
+    change(dark.slice(), 1),
+    0.05,
+  );
   const next = compare(totals, {
     code,
     tone: clamp(fit.tone + tone, 0.5, 1.6),

@@ -1,6 +1,13 @@
 import { drawBars, SAMPLES_PER_MODULE, type Optics } from './optics';
 import { dot } from './signal';
-import { DIGIT_MODULES, digitStart, DRAWN_DIGITS, firstGlyph, GLYPH_EDGES, GUARD_EDGES } from './symbology';
+import {
+  DIGIT_MODULES,
+  digitStart,
+  DRAWN_DIGITS,
+  firstGlyph,
+  GLYPH_EDGES,
+  GUARD_EDGES,
+} from './symbology';
 import { QUIET, TRACE_LENGTH } from './warp';
 
 /** Every digit as it looks through one set of optics. */
@@ -55,14 +62,18 @@ export function scoreDigits(dark: Float64Array, glyphs: GlyphSet, lead: number):
     const under = rest.subarray((digitStart(place) + QUIET) * SAMPLES_PER_MODULE - overhang);
     const first = firstGlyph(lead, place);
     for (let digit = 0; digit < 10; digit++) {
-      digits[place * 10 + digit] = energies[first + digit]! - 2 * dot(shapes[first + digit]!, under);
+      digits[place * 10 + digit] =
+        energies[first + digit]! - 2 * dot(shapes[first + digit]!, under);
     }
   }
   return { lead, base: dot(rest, rest), digits, overlaps };
 }
 
 /** What each digit before `place` adds when `digit` follows it, as a table and a stride. */
-export function overlapsInto(costs: DigitCosts, place: number): { table: Float64Array; at: number; stride: number } {
+export function overlapsInto(
+  costs: DigitCosts,
+  place: number,
+): { table: Float64Array; at: number; stride: number } {
   if (place % 6 === 0) return { table: NO_OVERLAPS, at: 0, stride: GLYPHS };
   const at = firstGlyph(costs.lead, place - 1) * GLYPHS + firstGlyph(costs.lead, place);
   return { table: costs.overlaps, at, stride: GLYPHS };

@@ -20,7 +20,11 @@ function contenders({ dark, optics }: Fit): string[] {
     .map((costs) => ({ costs, error: likeliestDigits(costs).error }))
     .sort((a, b) => a.error - b.error);
   const { code } = likeliestValidCode(first!.costs);
-  return [code, likeliestValidCode(first!.costs, code).code, likeliestValidCode(second!.costs).code];
+  return [
+    code,
+    likeliestValidCode(first!.costs, code).code,
+    likeliestValidCode(second!.costs).code,
+  ];
 }
 
 /**

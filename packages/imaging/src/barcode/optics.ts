@@ -27,7 +27,12 @@ const GAUSSIAN = edgeResponse((z) => Math.exp((-z * z) / 2));
 const DISC = edgeResponse((z) => Math.sqrt(Math.max(0, 4 - z * z)));
 
 /** How dark each sample is (0 to 1) under bars with these edges; sample 0 starts at `origin`. */
-export function drawBars(edges: number[], optics: Optics, origin: number, count: number): Float64Array {
+export function drawBars(
+  edges: number[],
+  optics: Optics,
+  origin: number,
+  count: number,
+): Float64Array {
   const { blur, flatness, spread } = optics;
   const dark = new Float64Array(count);
   const settled = new Float64Array(count + 1);

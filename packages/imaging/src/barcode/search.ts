@@ -11,7 +11,13 @@ const BOOK_LEAD = 9;
 const SMALL_BENDS = [0, -1, 1];
 const LARGE_BENDS = [2, 3, 4, 5, 6.2, 7.5].flatMap((bend) => [-bend, bend]);
 // In modules: a curved cover, one end, the other end, perspective, and a curved cover again.
-const MOVES = [[0, 0, 0, 0.7], [0.35, 0.35, -0.35], [0.35, -0.35, -0.35], [0, 0, 0.4], [0, 0, 0, 0.5]];
+const MOVES = [
+  [0, 0, 0, 0.7],
+  [0.35, 0.35, -0.35],
+  [0.35, -0.35, -0.35],
+  [0, 0, 0.4],
+  [0, 0, 0, 0.5],
+];
 const MARGIN = QUIET * SAMPLES_PER_MODULE;
 
 interface Lens {
@@ -23,8 +29,14 @@ interface Lens {
 
 function lens(blur: number): Lens {
   const optics = { blur, flatness: 0.5, spread: 0 };
-  const swing = drawBars(codeEdges('9781234567897'), optics, 0, TRACE_LENGTH - 2 * MARGIN).map((dark) => dark - 0.5);
-  return { optics, glyphs: drawGlyphs(optics), deviation: Math.sqrt(dot(swing, swing) / swing.length) };
+  const swing = drawBars(codeEdges('9781234567897'), optics, 0, TRACE_LENGTH - 2 * MARGIN).map(
+    (dark) => dark - 0.5,
+  );
+  return {
+    optics,
+    glyphs: drawGlyphs(optics),
+    deviation: Math.sqrt(dot(swing, swing) / swing.length),
+  };
 }
 
 const [SHARP, SOFT, BLURRED] = [0.5, 0.8, 1.15].map(lens) as [Lens, Lens, Lens];
@@ -83,16 +95,21 @@ function sweep(totals: Float64Array, { start, end }: Span, lens: Lens, bends: nu
   });
 }
 
-const lensFor = ({ edgeCount }: Span): Lens => edgeCount > 52 ? SHARP : edgeCount > 36 ? SOFT : BLURRED;
+const lensFor = ({ edgeCount }: Span): Lens =>
+  edgeCount > 52 ? SHARP : edgeCount > 36 ? SOFT : BLURRED;
 
 /** The best first guesses at a book's code in these spans, either way up and in any perspective. */
 export function* guessBooks(totals: Float64Array, spans: Span[]): Generator<Hypothesis> {
-  const glances = spans.map((span) => ({ span, starts: sweep(totals, span, lensFor(span), SMALL_BENDS).sort(byScore) }));
+  const glances = spans.map((span) => ({
+    span,
+    starts: sweep(totals, span, lensFor(span), SMALL_BENDS).sort(byScore),
+  }));
   const likeliest = [...glances].sort((a, b) => byScore(a.starts[0]!, b.starts[0]!))[0];
   const starts = glances.flatMap((glance) => glance.starts);
   for (const { span } of glances.filter((glance, i) => i === 0 || glance === likeliest)) {
     starts.push(...sweep(totals, span, lensFor(span), LARGE_BENDS));
-    if (span.edgeCount <= 46) starts.push(...sweep(totals, span, lensFor(span) === SOFT ? BLURRED : SOFT, SMALL_BENDS));
+    if (span.edgeCount <= 46)
+      starts.push(...sweep(totals, span, lensFor(span) === SOFT ? BLURRED : SOFT, SMALL_BENDS));
   }
   for (const start of starts.sort(byScore).slice(0, 5)) {
     if (start.score > 0.75) return;

@@ -64,7 +64,8 @@ export function findSpans(line: Scanline, smoothing: number, count: number): Spa
       if (last.slope < 0 && edges[j - 1]!.slope > 0) widestSpace = Math.max(widestSpace, gap);
       strength += Math.abs(last.slope);
       const module = (last.at - first.at) / MODULES;
-      if (last.slope < 0 || j - i < FEWEST_EDGES || widestGap > WIDEST_GAP_MODULES * module) continue;
+      if (last.slope < 0 || j - i < FEWEST_EDGES || widestGap > WIDEST_GAP_MODULES * module)
+        continue;
       if (Math.min(clear[i]!, clear[j]!) < 2 * module) continue;
       const typical = strength / (j - i);
       const score =

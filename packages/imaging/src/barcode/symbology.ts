@@ -7,7 +7,18 @@ export const DRAWN_DIGITS = 12;
 export const GUARD_EDGES = [0, 1, 2, 3, 46, 47, 48, 49, 92, 93, 94, 95];
 
 /** The first digit is not drawn: it says which of the next six are mirrored. */
-const MIRRORED = ['000000', '001011', '001101', '001110', '010011', '011001', '011100', '010101', '010110', '011010'];
+const MIRRORED = [
+  '000000',
+  '001011',
+  '001101',
+  '001110',
+  '010011',
+  '011001',
+  '011100',
+  '010101',
+  '010110',
+  '011010',
+];
 
 export const digitStart = (place: number): number => (place < 6 ? 3 : 8) + place * DIGIT_MODULES;
 

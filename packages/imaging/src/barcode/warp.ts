@@ -46,7 +46,13 @@ export function traceAlong(totals: Float64Array, warp: Warp): Float64Array {
   const last = totals.length - 1.001 - aperture;
   const trace = new Float64Array(TRACE_LENGTH);
   for (let i = 0; i < TRACE_LENGTH; i++) {
-    const at = centre + half * line![i]! + bend * bent![i]! + twist * twisted![i]! + ripple * rippled![i]! - aperture / 2;
+    const at =
+      centre +
+      half * line![i]! +
+      bend * bent![i]! +
+      twist * twisted![i]! +
+      ripple * rippled![i]! -
+      aperture / 2;
     const from = at < 0 ? 0 : at > last ? last : at;
     const to = from + aperture;
     const a = from | 0;

@@ -26,7 +26,9 @@ function readForwards(edges: BarEdge[]): SharpReading | null {
   }
   if (alternating.length < 60) return null;
   const origin = alternating[0]!.at;
-  const bits = alternating.map(({ at }) => MARGIN + Math.round(Math.abs(at - origin) * BITS_PER_SAMPLE));
+  const bits = alternating.map(
+    ({ at }) => MARGIN + Math.round(Math.abs(at - origin) * BITS_PER_SAMPLE),
+  );
   const row = new BitArray(bits[bits.length - 1]! + MARGIN);
   for (let i = 0; i + 1 < bits.length; i += 2) row.setRange(bits[i]!, bits[i + 1]!);
   try {
@@ -43,5 +45,8 @@ function readForwards(edges: BarEdge[]): SharpReading | null {
 
 /** ZXing's reading of a scanline's edges, either way up. */
 export function readSharpEdges(edges: BarEdge[]): SharpReading | null {
-  return readForwards(edges) ?? readForwards(edges.map(({ at, slope }) => ({ at, slope: -slope })).reverse());
+  return (
+    readForwards(edges) ??
+    readForwards(edges.map(({ at, slope }) => ({ at, slope: -slope })).reverse())
+  );
 }

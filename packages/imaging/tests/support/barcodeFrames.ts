@@ -1,7 +1,8 @@
 import type { LuminanceImage } from '../../src/luminance';
 
 // Written out from the standard, so that the tests do not share the decoder's tables.
-const LEFT = '0001101 0011001 0010011 0111101 0100011 0110001 0101111 0111011 0110111 0001011'.split(' ');
+const LEFT =
+  '0001101 0011001 0010011 0111101 0100011 0110001 0101111 0111011 0110111 0001011'.split(' ');
 const PARITY = 'LLLLLL LLGLGG LLGGLG LLGGGL LGLLGG LGGLLG LGGGLL LGLGLG LGLGGL LGGLGL'.split(' ');
 const PRICE_ADD_ON = '10110110001010011001010010011010010111010001011';
 
@@ -29,7 +30,25 @@ export interface Scene {
   seed: number;
 }
 
-const PLAIN: Scene = { width: 560, height: 420, modulePixels: 3, barHeight: 50, angle: 0, yaw: 0, pitch: 0, curve: 0, inkSpread: 0, defocus: 0, shake: 0, glare: 0, shadow: 0, exposure: 0.8, gamma: 2.2, noise: 1, seed: 1 };
+const PLAIN: Scene = {
+  width: 560,
+  height: 420,
+  modulePixels: 3,
+  barHeight: 50,
+  angle: 0,
+  yaw: 0,
+  pitch: 0,
+  curve: 0,
+  inkSpread: 0,
+  defocus: 0,
+  shake: 0,
+  glare: 0,
+  shadow: 0,
+  exposure: 0.8,
+  gamma: 2.2,
+  noise: 1,
+  seed: 1,
+};
 
 export function seededRandom(seed: number): () => number {
   let state = Math.imul(seed + 1, 0x9e3779b1);
@@ -90,7 +109,8 @@ export function photographBarcode(code: string, changes: Partial<Scene> = {}): L
   const printed = (u: number, v: number): number => {
     const beyond = Math.abs(v) - barHeight / 2;
     const letter = letters[Math.abs(Math.floor(u / 1.3) * 31 + Math.floor(v / 1.8) * 57) % 997];
-    if (u < -10 || u > 158 || beyond > 12) return letter && (v + 999) % 12 < 7 ? 0.9 - cover : cover;
+    if (u < -10 || u > 158 || beyond > 12)
+      return letter && (v + 999) % 12 < 7 ? 0.9 - cover : cover;
     if (beyond > 0) return letter && beyond > 1 && beyond < 9 && u > -6 ? 0.08 : 1;
     const [a, b] = [bars[Math.floor(u - inkSpread)], bars[Math.floor(u + inkSpread)]];
     return (inkSpread > 0 ? a || b : a && b) ? 0.06 : 1;
@@ -116,7 +136,9 @@ export function photographBarcode(code: string, changes: Partial<Scene> = {}): L
   const radius = scene.defocus * modulePixels;
   if (radius > 0.5) {
     const rows = Math.floor(radius);
-    const halves = Array.from({ length: 2 * rows + 1 }, (_, row) => Math.sqrt(radius ** 2 - (row - rows) ** 2));
+    const halves = Array.from({ length: 2 * rows + 1 }, (_, row) =>
+      Math.sqrt(radius ** 2 - (row - rows) ** 2),
+    );
     light = blur(light, width, halves);
   }
   if (scene.shake) light = blur(light, width, [(scene.shake * modulePixels) / 2]);

@@ -10,16 +10,42 @@ export const CONDITIONS = {
   'out of focus': (between) => ({ defocus: between(1.6, 2.4) }),
   'far out of focus': (between) => ({ defocus: between(2.4, 3.6) }),
   shaken: (between) => ({ shake: between(1.5, 4) }),
-  tilted: (between) => ({ yaw: between(-0.12, 0.12), pitch: between(-0.2, 0.2), curve: between(0, 0.06), defocus: between(0, 1.2) }),
-  'glare and shadow': (between) => ({ glare: between(0.4, 2), shadow: between(0, 0.8), defocus: between(0, 1.2) }),
-  'low light': (between) => ({ exposure: between(0.02, 0.08), gamma: 2.2, noise: between(4, 10), defocus: between(0, 1.4) }),
+  tilted: (between) => ({
+    yaw: between(-0.12, 0.12),
+    pitch: between(-0.2, 0.2),
+    curve: between(0, 0.06),
+    defocus: between(0, 1.2),
+  }),
+  'glare and shadow': (between) => ({
+    glare: between(0.4, 2),
+    shadow: between(0, 0.8),
+    defocus: between(0, 1.2),
+  }),
+  'low light': (between) => ({
+    exposure: between(0.02, 0.08),
+    gamma: 2.2,
+    noise: between(4, 10),
+    defocus: between(0, 1.4),
+  }),
   distant: (between) => ({ modulePixels: between(1.2, 1.9) }),
-  'all at once': (between) => ({ defocus: between(1, 2.6), shake: between(0, 2), glare: between(0, 0.8), shadow: between(0, 0.6), exposure: between(0.1, 0.5), noise: between(2, 7), yaw: between(-0.08, 0.08) }),
+  'all at once': (between) => ({
+    defocus: between(1, 2.6),
+    shake: between(0, 2),
+    glare: between(0, 0.8),
+    shadow: between(0, 0.6),
+    exposure: between(0.1, 0.5),
+    noise: between(2, 7),
+    yaw: between(-0.08, 0.08),
+  }),
 } satisfies Record<string, (between: Between) => Partial<Scene>>;
 
 export type Condition = keyof typeof CONDITIONS;
 
-export function generatedShot(condition: Condition, prefix: string, seed: number): { code: string; image: LuminanceImage } {
+export function generatedShot(
+  condition: Condition,
+  prefix: string,
+  seed: number,
+): { code: string; image: LuminanceImage } {
   const random = seededRandom(seed);
   const between: Between = (low, high) => low + (high - low) * random();
   const code = randomCode(prefix, random);
