@@ -1,0 +1,3 @@
+export * from './calendarFile';
+export * from './plan';
+export * from './reconcile';

@@ -1,0 +1,87 @@
+import { cycleId, type ReminderOffset, type SaleEvent, type Watch } from '@bookbox/schemas';
+import { reminderTimes, type BoxCycle, type BoxState } from '../skips';
+import { DAY_MS, HOUR_MS } from '../time/calendar';
+import type { Clock } from '../time/zones';
+
+/** iOS keeps 64 pending notifications and silently drops the rest. */
+export const MOST_SCHEDULED = 60;
+
+interface Timed {
+  /** What it is about. Several reminders can share one. */
+  subject: string;
+  fireAt: number;
+}
+
+export type Reminder =
+  | (Timed & BoxCycle & { kind: 'deadline'; offset: ReminderOffset })
+  | (Timed & { kind: 'sale'; sale: SaleEvent })
+  /** Asks the user to open the app, so that the next ones can be scheduled. */
+  | (Timed & { kind: 'renew' });
+
+export interface ReminderInput {
+  boxes: readonly BoxState[];
+  sales: readonly SaleEvent[];
+  watches: readonly Watch[];
+  /** The local hour of deadline reminders. */
+  hour: number;
+}
+
+export interface ReminderPlan {
+  /** Soonest first. */
+  reminders: Reminder[];
+  /** The subjects that still matter, whether or not a reminder of them is yet to come. */
+  subjects: ReadonlySet<string>;
+}
+
+/** The undecided cycles that have not closed. A pencilled or unconfirmed skip is one of them. */
+export function comingDeadlines(boxes: readonly BoxState[], now: number): BoxCycle[] {
+  return boxes
+    .filter(({ subscription }) => subscription.status === 'active')
+    .flatMap((box) =>
+      box.cycles
+        .filter(({ decision, closesAt }) => decision === 'undecided' && closesAt > now)
+        .map((cycle) => ({ box, cycle })),
+    );
+}
+
+const cycleSubject = ({ cycle }: BoxCycle): string =>
+  `cycle:${cycleId(cycle.subscriptionId, cycle.month)}`;
+
+const saleSubject = (sale: SaleEvent): string => `sale:${sale.id}`;
+
+/** Ties are broken the same way on every run, so the cut at the limit does not move. */
+const bySoonest = (a: Timed, b: Timed): number =>
+  a.fireAt - b.fireAt || (a.subject < b.subject ? -1 : 1);
+
+/** Every notification that the device should hold. */
+export function planReminders(input: ReminderInput, clock: Clock): ReminderPlan {
+  const deadlines = comingDeadlines(input.boxes, clock.now);
+  const forDeadlines = deadlines.flatMap((deadline) => {
+    const { offsets } = deadline.box.subscription;
+    const subject = cycleSubject(deadline);
+    return reminderTimes(deadline.cycle, offsets, input.hour, clock).map(
+      ({ offset, at }): Reminder => ({ kind: 'deadline', subject, fireAt: at, offset, ...deadline }),
+    );
+  });
+
+  const watched = new Set(input.watches.map(({ saleEventId }) => saleEventId));
+  const sales = input.sales.filter(({ id }) => watched.has(id));
+  const forSales = sales
+    .map((sale): Reminder => {
+      const fireAt = Date.parse(sale.startsAt) - HOUR_MS;
+      return { kind: 'sale', subject: saleSubject(sale), fireAt, sale };
+    })
+    .filter(({ fireAt }) => fireAt > clock.now);
+
+  const wanted = [...forDeadlines, ...forSales].sort(bySoonest);
+  const reminders = wanted.slice(0, MOST_SCHEDULED);
+  // A subscription outlasts the cycles in sight, so its reminders run out even under the limit.
+  const lastInSight = wanted.filter(({ kind }) => kind === 'deadline').at(-1);
+  const renewAt = wanted[MOST_SCHEDULED]?.fireAt ?? (lastInSight && lastInSight.fireAt + DAY_MS);
+  if (renewAt) reminders.push({ kind: 'renew', subject: 'renew', fireAt: renewAt });
+
+  return {
+    reminders: reminders.sort((a, b) => a.fireAt - b.fireAt),
+    subjects: new Set([...deadlines.map(cycleSubject), ...sales.map(saleSubject)]),
+  };
+}
