@@ -5,6 +5,7 @@ export * from './library';
 export * from './membership';
 export * from './money';
 export * from './spending';
+export * from './reminders';
 export * from './time/calendar';
 export * from './time/zones';
 export * from './skips';

@@ -1,10 +1,11 @@
 import { cycleId, type ReminderOffset, type SaleEvent, type Watch } from '@bookbox/schemas';
 import { reminderTimes, type BoxCycle, type BoxState } from '../skips';
-import { DAY_MS, HOUR_MS } from '../time/calendar';
+import { HOUR_MS } from '../time/calendar';
 import type { Clock } from '../time/zones';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-export const MOST_SCHEDULED = 60;
+const MOST_SCHEDULED = 60;
+const RENEW_AFTER_MS = 30_000;
 
 interface Timed {
   /** What it is about. Several reminders can share one. */
@@ -34,7 +35,7 @@ export interface ReminderPlan {
 }
 
 /** The undecided cycles that have not closed. A pencilled or unconfirmed skip is one of them. */
-export function comingDeadlines(boxes: readonly BoxState[], now: number): BoxCycle[] {
+export function undecidedDeadlines(boxes: readonly BoxState[], now: number): BoxCycle[] {
   return boxes
     .filter(({ subscription }) => subscription.status === 'active')
     .flatMap((box) =>
@@ -53,14 +54,30 @@ const saleSubject = (sale: SaleEvent): string => `sale:${sale.id}`;
 const bySoonest = (a: Timed, b: Timed): number =>
   a.fireAt - b.fireAt || (a.subject < b.subject ? -1 : 1);
 
+/**
+ * Reminders that share an instant are kept or left together, so that the request to open the app
+ * comes while there is still time to schedule the first that was left.
+ */
+function withinLimit(wanted: readonly Reminder[]): Reminder[] {
+  const firstLeft = wanted[MOST_SCHEDULED]?.fireAt ?? Infinity;
+  const earlier = wanted.filter(({ fireAt }) => fireAt < firstLeft);
+  return earlier.length > 0 ? earlier : wanted.slice(0, MOST_SCHEDULED);
+}
+
 /** Every notification that the device should hold. */
 export function planReminders(input: ReminderInput, clock: Clock): ReminderPlan {
-  const deadlines = comingDeadlines(input.boxes, clock.now);
+  const deadlines = undecidedDeadlines(input.boxes, clock.now);
   const forDeadlines = deadlines.flatMap((deadline) => {
     const { offsets } = deadline.box.subscription;
     const subject = cycleSubject(deadline);
     return reminderTimes(deadline.cycle, offsets, input.hour, clock).map(
-      ({ offset, at }): Reminder => ({ kind: 'deadline', subject, fireAt: at, offset, ...deadline }),
+      ({ offset, at }): Reminder => ({
+        kind: 'deadline',
+        subject,
+        fireAt: at,
+        offset,
+        ...deadline,
+      }),
     );
   });
 
@@ -74,14 +91,15 @@ export function planReminders(input: ReminderInput, clock: Clock): ReminderPlan 
     .filter(({ fireAt }) => fireAt > clock.now);
 
   const wanted = [...forDeadlines, ...forSales].sort(bySoonest);
-  const reminders = wanted.slice(0, MOST_SCHEDULED);
+  const reminders = withinLimit(wanted);
   // A subscription outlasts the cycles in sight, so its reminders run out even under the limit.
-  const lastInSight = wanted.filter(({ kind }) => kind === 'deadline').at(-1);
-  const renewAt = wanted[MOST_SCHEDULED]?.fireAt ?? (lastInSight && lastInSight.fireAt + DAY_MS);
-  if (renewAt) reminders.push({ kind: 'renew', subject: 'renew', fireAt: renewAt });
+  const last = reminders
+    .filter(({ kind }) => reminders.length < wanted.length || kind === 'deadline')
+    .at(-1);
+  if (last) reminders.push({ kind: 'renew', subject: 'renew', fireAt: last.fireAt + RENEW_AFTER_MS });
 
   return {
-    reminders: reminders.sort((a, b) => a.fireAt - b.fireAt),
+    reminders: reminders.sort(bySoonest),
     subjects: new Set([...deadlines.map(cycleSubject), ...sales.map(saleSubject)]),
   };
 }

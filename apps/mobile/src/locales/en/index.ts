@@ -11,3 +11,4 @@ export { membership } from './membership';
 export { account } from './account';
 export { catalog } from './catalog';
 export { community } from './community';
+export { reminders } from './reminders';

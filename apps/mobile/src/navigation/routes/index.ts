@@ -2,6 +2,7 @@ import { communityRoutes } from './community';
 import { libraryRoutes } from './library';
 import { membershipRoutes } from './membership';
 import { spendingRoutes } from './spending';
+import { reminderRoutes } from './reminders';
 
 /** Every screen above the tabs, with the path that links to it. One file an area. */
 export const stackRoutes = {
@@ -9,4 +10,5 @@ export const stackRoutes = {
   ...libraryRoutes,
   ...membershipRoutes,
   ...spendingRoutes,
+  ...reminderRoutes,
 };

@@ -11,4 +11,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-keychain', () => require('./keychain'));
+jest.mock('../../../src/platform/notifier', () => require('./notifier'));
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
+require('../../../node_modules/@react-native-documents/picker/jest/build/jest/setup');
 require('../../../src/locales/i18n');
