@@ -4,8 +4,6 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import LibraryBig from 'lucide-react-native/icons/library-big';
 import { MoreScreen } from '../screens/account/MoreScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { DashboardScreen } from '../screens/skips/DashboardScreen';
