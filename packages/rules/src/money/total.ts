@@ -33,7 +33,7 @@ export function totalOf(prices: readonly Priced[], settings: MoneySettings): Tot
 }
 
 /** One of so many equal shares. */
-export function shareOf({ currency, amount, unconverted }: Total, shares: number): Total {
+export function divideTotal({ currency, amount, unconverted }: Total, shares: number): Total {
   return {
     currency,
     amount: Math.round(amount / shares),

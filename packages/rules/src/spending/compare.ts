@@ -2,7 +2,7 @@ import type { Copy, Edition, Measure, Review, Subscription } from '@bookbox/sche
 import { isSameBox, perRecord, type Book } from '../library';
 import {
   costsWith,
-  shareOf,
+  divideTotal,
   splitByDecision,
   totalOf,
   type MoneySettings,
@@ -78,13 +78,13 @@ export function boxFigures(
   return {
     subscription,
     review: records.review,
-    pricePerMonth: shareOf(totalOf([subscription], settings), monthsEach),
+    pricePerMonth: divideTotal(totalOf([subscription], settings), monthsEach),
     spent,
     saved,
     months,
-    costPerMonth: months > 0 ? shareOf(spent, months) : null,
+    costPerMonth: months > 0 ? divideTotal(spent, months) : null,
     books,
-    costPerBook: paidBoxes > 0 ? shareOf(spent, books) : null,
+    costPerBook: paidBoxes > 0 ? divideTotal(spent, books) : null,
     decided: decided.length,
     skips: costsWith('saved', cycles).length,
     owned: copies.length,
