@@ -1,10 +1,10 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { CalendarScreen } from '../screens/calendar/CalendarScreen';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { MoreScreen } from '../screens/account/MoreScreen';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { DashboardScreen } from '../screens/skips/DashboardScreen';
 import { SpendingScreen } from '../screens/spending/SpendingScreen';
