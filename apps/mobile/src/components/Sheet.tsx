@@ -1,6 +1,6 @@
 import { corners, space } from '@bookbox/design';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,11 +11,13 @@ import { Txt } from './Txt';
 
 interface Props extends PropsWithChildren {
   title: string;
+  /** Stays in view under content that scrolls. */
+  footer?: ReactNode;
   onClose(): void;
 }
 
 /** A bottom sheet, open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({ title, footer, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -42,6 +44,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {footer ? <View style={styles.content}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>

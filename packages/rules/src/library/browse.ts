@@ -26,7 +26,12 @@ export interface FilteredBooks {
   seriesCounts: Map<string, number>;
 }
 
-const titleOrder = perRecord(({ title }: Edition) => foldText(title).replace(/^(the|an?) /, ''));
+/** A title as a library files it. */
+export function withoutArticle(title: string): string {
+  return title.replace(/^(the|an?) /i, '');
+}
+
+const titleOrder = perRecord(({ title }: Edition) => foldText(withoutArticle(title)));
 
 const authorOrder = perRecord(({ author }: Edition) => {
   const first = foldText(author.split(',')[0] ?? '');

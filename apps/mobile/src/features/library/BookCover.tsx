@@ -1,4 +1,5 @@
 import { corners, coverColours, overlayColours, space } from '@bookbox/design';
+import { withoutArticle } from '@bookbox/rules';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Txt } from '../../components/Txt';
@@ -35,7 +36,7 @@ export function BookCover({ title, imageUri, width, children }: BookCoverProps):
           maxFontSizeMultiplier={1.2}
           style={isSmall ? styles.initial : styles.title}
         >
-          {isSmall ? [...title][0] : title}
+          {isSmall ? [...withoutArticle(title)][0] : title}
         </Txt>
       )}
       {children ? <View style={styles.foot}>{children}</View> : null}

@@ -44,7 +44,9 @@ export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
         />
       }
     >
-      <CopySummary book={book} />
+      <CopySummary book={book}>
+        <TickBox label={t('read')} value={copy.read} onChange={(read) => save({ read })} />
+      </CopySummary>
       {!edition.title && <Notice text={t('copy.waiting')} />}
       <Part title={t('badges.title')}>
         <CopyBadges key={id} copy={copy} />
@@ -56,7 +58,6 @@ export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
       )}
       <Part title={t('shelves.title')}>
         <ShelfPicker value={copy.shelfIds} onChange={(shelfIds) => save({ shelfIds })} />
-        <TickBox label={t('read')} value={copy.read} onChange={(read) => save({ read })} />
       </Part>
       <CopyFacts book={book} />
       <OtherCopies book={book} />

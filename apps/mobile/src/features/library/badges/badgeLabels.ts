@@ -23,12 +23,17 @@ export function badgeLabel(badges: Badges, kind: BadgeKind, t: Translate, spoken
   if (kind === 'numbered') return numberedLabel(badges.numbered ?? '', t, spoken);
   const { signedKind, edgeKind } = badges;
   const badge = t(`badges.${kind}`);
-  const detail =
-    kind === 'signed'
-      ? signedKind && t(`badges.signedKinds.${signedKind}`)
-      : edgeKind && t(`badges.edgeKinds.${edgeKind}`);
-  if (!detail) return badge;
-  return spoken ? `${badge} (${detail})` : t('badges.withKind', { badge, kind: detail });
+  if (kind === 'signed' && signedKind) {
+    return spoken
+      ? `${badge} (${t(`badges.signedKinds.${signedKind}`)})`
+      : t(`badges.signedPills.${signedKind}`);
+  }
+  if (kind === 'sprayedEdges' && edgeKind) {
+    return spoken
+      ? `${badge} (${t(`badges.edgeKinds.${edgeKind}`)})`
+      : t(`badges.edgePills.${edgeKind}`);
+  }
+  return badge;
 }
 
 /** All of a copy's badges, as a screen reader says them. */

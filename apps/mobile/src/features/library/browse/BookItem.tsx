@@ -89,7 +89,7 @@ export const BookItem = memo(function BookItem({
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    item: { flexGrow: 1, padding: ITEM_INSET, borderRadius: corners.card },
+    item: { flexGrow: 1, marginBottom: 2, padding: ITEM_INSET, borderRadius: corners.card },
     selected: { backgroundColor: palette.accent.wash },
     besideMark: { paddingRight: space.xxl + space.md },
     title: { marginTop: space.sm },

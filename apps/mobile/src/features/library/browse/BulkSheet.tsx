@@ -56,7 +56,13 @@ export function BulkSheet({
   }
 
   return (
-    <Sheet title={t('select.sheet', { count: copies.length })} onClose={onClose}>
+    <Sheet
+      title={t('select.sheet', { count: copies.length })}
+      onClose={onClose}
+      footer={
+        <Action kind="main" label={t('common:save')} busy={isSaving} onPress={() => void save()} />
+      }
+    >
       <Inline wrap>
         {BADGE_KINDS.map((kind) => {
           const { on, count } = shareOf(edited, (copy) => hasBadge(copy, kind));
@@ -102,7 +108,6 @@ export function BulkSheet({
           ))}
         </Inline>
       </Part>
-      <Action kind="main" label={t('common:save')} busy={isSaving} onPress={() => void save()} />
     </Sheet>
   );
 }

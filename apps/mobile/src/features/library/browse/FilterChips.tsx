@@ -1,3 +1,4 @@
+import { space } from '@bookbox/design';
 import {
   BADGE_KINDS,
   type BadgeKind,
@@ -8,10 +9,10 @@ import {
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useRecordMap } from '../../../api/records';
 import { SelectSheet } from '../../../components/fields/SelectBox';
 import { FilterChip } from '../../../components/FilterChip';
-import { Inline } from '../../../components/Flex';
 import { BADGE_LOOKS } from '../badges/badgeLooks';
 import { useBookFilter } from './browseState';
 
@@ -72,19 +73,8 @@ export function FilterChips({
     useBookFilter.setState({
       badges: BADGE_KINDS.filter((each) => badges.includes(each) !== (each === kind)),
     });
-  return (
-    <Inline wrap style={closeRows}>
-      {BADGE_KINDS.map((kind) => (
-        <FilterChip
-          key={kind}
-          label={t(`badges.${kind}`)}
-          icon={BADGE_LOOKS[kind].icon}
-          tone={BADGE_LOOKS[kind].tone}
-          count={shown.badgeCounts[kind]}
-          on={badges.includes(kind)}
-          onPress={() => toggle(kind)}
-        />
-      ))}
+  const groups = (
+    <>
       <GroupChip
         kind="shelves"
         value={shelfId}
@@ -97,8 +87,37 @@ export function FilterChips({
         counts={shown.seriesCounts}
         onChange={(id) => useBookFilter.setState({ seriesId: id })}
       />
-    </Inline>
+    </>
+  );
+  // A chosen shelf or series leads the row, so that what narrows the list is in view.
+  const isGrouped = shelfId !== null || seriesId !== null;
+  return (
+    <ScrollView
+      key={String(isGrouped)}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.rail}
+      contentContainerStyle={styles.chips}
+    >
+      {isGrouped && groups}
+      {BADGE_KINDS.map((kind) => (
+        <FilterChip
+          key={kind}
+          label={t(`badges.${kind}`)}
+          icon={BADGE_LOOKS[kind].icon}
+          tone={BADGE_LOOKS[kind].tone}
+          count={shown.badgeCounts[kind]}
+          on={badges.includes(kind)}
+          onPress={() => toggle(kind)}
+        />
+      ))}
+      {!isGrouped && groups}
+    </ScrollView>
   );
 }
 
-const closeRows = { rowGap: 0 };
+const styles = StyleSheet.create({
+  rail: { marginHorizontal: -space.page },
+  chips: { gap: space.sm, paddingHorizontal: space.page },
+});

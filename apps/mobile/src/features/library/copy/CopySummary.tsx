@@ -1,5 +1,5 @@
 import type { Book } from '@bookbox/rules';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../../api/records';
 import { Column, Inline } from '../../../components/Flex';
@@ -8,7 +8,7 @@ import { BadgeRow } from '../badges/BadgeRow';
 import { titleLabel } from '../bookLabels';
 import { CopyCover } from '../CopyCover';
 
-export function CopySummary({ book }: { book: Book }): ReactElement {
+export function CopySummary({ book, children }: PropsWithChildren<{ book: Book }>): ReactElement {
   const { t } = useTranslation('library');
   const { edition, copy } = book;
   const series = useRecord('series', edition.seriesId)?.name;
@@ -29,6 +29,7 @@ export function CopySummary({ book }: { book: Book }): ReactElement {
           ) : null}
         </Column>
         <BadgeRow badges={copy} />
+        {children}
       </Column>
     </Inline>
   );
