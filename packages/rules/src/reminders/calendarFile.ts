@@ -6,6 +6,9 @@ import type { Clock } from '../time/zones';
 
 const EVENT_MS = HOUR_MS / 2;
 
+// A line may hold 75 bytes, and the library does not count the space that starts a folded one.
+ICAL.foldLength = 74;
+
 const utcTime = (instant: number): string => `${new Date(instant).toISOString().slice(0, 19)}Z`;
 
 // The format allows no control characters in text, and the library escapes only line feeds.

@@ -40,9 +40,9 @@ test('decided cycles are left out, and alarms keep their local hour through cloc
   expect(hours).toEqual(Array(events.length * 3).fill('09:00:00'));
 });
 
-test('whatever a box is called stays its title, in lines of at most 75 bytes', () => {
+test('whatever a box is called stays its title, in lines of at most 75 bytes', async () => {
   const piece = fc.constantFrom('\r\n', '\r', '\n', ';', ',', '\\', ':', 'END:VEVENT', 'é', '📚');
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(piece, { maxLength: 80, size: 'max' }), (pieces) => {
       const title = pieces.join('');
       const file = fileOf(deadlines.slice(0, 1), title);

@@ -6,10 +6,6 @@ const {
   NativeDocumentPicker: dialog,
 } = require('../../../node_modules/@react-native-documents/picker/lib/module/spec/NativeDocumentPicker');
 
-jest.mock('react-native-blob-util', () => ({
-  fs: { dirs: { CacheDir: '/My Cache' }, writeFile: jest.fn(), unlink: jest.fn() },
-}));
-
 const file = { name: 'books #1.csv', type: 'text/csv', text: 'Brontë' };
 
 beforeEach(() => jest.clearAllMocks());
