@@ -2,7 +2,8 @@ import type { Account } from '@bookbox/schemas';
 import { randomBytes } from 'node:crypto';
 import type { Services } from '../services';
 
-const PAGE = { rows: 10_000, length: 4_000_000 };
+/** In characters. Small enough to arrive in time on a poor connection. */
+const PAGE_LENGTH = 1_000_000;
 
 /** Returns a `ChangePage` as JSON text, joined from the stored text of its rows. */
 export type PullHandler = (account: Account, time: number, cursor: string | undefined) => string;
@@ -34,17 +35,18 @@ export function createPullHandler({ db: { $client: sqlite } }: Services): PullHa
     // After a restore, the cursor's run is unknown here or ended earlier than the device saw.
     const reset = !(Number(position) <= (endOfRun.get(run) ?? NaN));
     const [records, deleted] = [new Map<string, string[]>(), new Map<string, string[]>()];
-    let [seq, rows, length, more] = [reset ? 0 : Number(position), 0, 0, false];
+    let [seq, length, more] = [reset ? 0 : Number(position), 0, false];
 
     for (const [rowSeq, kind, id, body] of changed.iterate({ owner: account.id, seq })) {
-      more = rows >= PAGE.rows || length >= PAGE.length;
+      more = length >= PAGE_LENGTH;
       if (more) break;
       const groups = body === null ? deleted : records;
       const text = body ?? JSON.stringify(id);
       const group = groups.get(kind) ?? [];
       groups.set(kind, group);
       group.push(text);
-      [seq, rows, length] = [rowSeq, rows + 1, length + text.length];
+      seq = rowSeq;
+      length += text.length;
     }
     const head = JSON.stringify({
       cursor: `${presentRun.get()}.${seq}`,

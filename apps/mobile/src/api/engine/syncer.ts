@@ -6,7 +6,7 @@ import {
   PUSH_LIMIT,
   pushReplySchema,
 } from '@bookbox/schemas';
-import type { AxiosInstance } from 'axios';
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isFinalRefusal, requestedWait } from './failures';
 import type { Mirror } from './mirror';
@@ -26,6 +26,7 @@ export interface SyncerState {
   failure: unknown;
 }
 
+const TIMEOUT_MS = 15_000;
 const PUSH_SIZE = { count: PUSH_LIMIT, length: 300_000 };
 
 /** Sends the queue in order, then pulls. An edit leaves the queue only with the pull that has it. */
@@ -92,6 +93,11 @@ export class Syncer {
     }
   }
 
+  /** Each failure allows longer, so that a slow connection gets through in the end. */
+  private requestOptions(): AxiosRequestConfig {
+    return { signal: this.aborter.signal, timeout: TIMEOUT_MS * Math.min(1 + this.failures, 8) };
+  }
+
   private async push(): Promise<void> {
     const { queue, position } = this.mirror.state.getState();
     this.stamp = Math.max(this.stamp, position?.stamp ?? 0);
@@ -105,7 +111,7 @@ export class Syncer {
     const { http, now } = this.options;
     const push: Push = { sentAt: Math.floor(now()), notBefore: this.stamp, batches };
     try {
-      const { data } = await http.post('/sync/push', push, { signal: this.aborter.signal });
+      const { data } = await http.post('/sync/push', push, this.requestOptions());
       const { stamp, rejected } = pushReplySchema.parse(data);
       this.stamp = stamp;
       for (const { id } of batches) this.answered.set(id, []);
@@ -127,7 +133,7 @@ export class Syncer {
     const { pages } = this.download;
     let page = pages[pages.length - 1];
     do {
-      const request = { params: { cursor: page?.cursor ?? from }, signal: this.aborter.signal };
+      const request = { ...this.requestOptions(), params: { cursor: page?.cursor ?? from } };
       page = changePageSchema.parse((await this.options.http.get('/sync/changes', request)).data);
       if (page.reset) {
         // A restored server may have lost what it had answered, so that is sent again.
