@@ -54,12 +54,13 @@ CREATE TABLE `receipts` (
 	`owner` text NOT NULL,
 	`batch_id` text NOT NULL,
 	`stamp` integer NOT NULL,
+	`received_at` integer NOT NULL,
 	`rejected` text NOT NULL,
 	PRIMARY KEY(`owner`, `batch_id`),
 	FOREIGN KEY (`owner`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `receipts_by_stamp` ON `receipts` (`owner`,`stamp`);--> statement-breakpoint
+CREATE INDEX `receipts_by_age` ON `receipts` (`owner`,`received_at`);--> statement-breakpoint
 CREATE TABLE `records` (
 	`seq` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`owner` text,

@@ -110,16 +110,21 @@ test.each([
   for (const app of [a, b]) expect(app.rows('cycles')).toMatchObject([{ decision: 'skip' }]);
 });
 
-test('a replay after a lost reply does not close the month again', async () => {
-  const world = createWorld();
-  const [a, b] = await world.pair();
-  await a.save(closeMonth);
-  world.server.faults.play('drop', { match: /push/, times: 1 });
-  expect(await a.sync()).toBe(false);
-  await b.save(editCycle({ decision: 'undecided' }));
-  await world.syncAll(b, a);
-  expect(a.rows('cycles')).toMatchObject([{ decision: 'undecided' }]);
-});
+test.each([0, 200])(
+  'a replay does not close the month again, after %i days offline',
+  async (days) => {
+    const world = createWorld();
+    const [a, b] = await world.pair();
+    await a.save(closeMonth);
+    world.wait(days * 86_400);
+    await a.http.get('/me');
+    world.server.faults.play('drop', { match: /push/, times: 1 });
+    expect(await a.sync()).toBe(false);
+    await b.save(editCycle({ decision: 'undecided' }));
+    await world.syncAll(b, a);
+    expect(a.rows('cycles')).toMatchObject([{ decision: 'undecided' }]);
+  },
+);
 
 test('later edits bring back neither a deleted box nor its cycles', async () => {
   const world = createWorld();

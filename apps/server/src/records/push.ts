@@ -9,7 +9,7 @@ import { RecordWriter } from './writer';
 const RECEIPT_LIFETIME = 90 * DAY;
 
 export interface PushHandler {
-  /** The server's time, or the user's latest stamp if the server's clock has been set back. */
+  /** The server's time, or that of the user's last push if the server's clock has been set back. */
   timeFor(userId: string): number;
   push(account: Account, push: Push): PushReply;
 }
@@ -32,13 +32,13 @@ export function createPushHandler(services: Services): PushHandler {
     'select stamp, rejected from receipts where owner = ? and batch_id = ?',
   );
   const addReceipt = sqlite.prepare(
-    'insert into receipts (owner, batch_id, stamp, rejected) values (?, ?, ?, ?)',
+    'insert into receipts (owner, batch_id, stamp, received_at, rejected) values (?, ?, ?, ?, ?)',
   );
-  const prune = sqlite.prepare('delete from receipts where owner = ? and stamp < ?');
-  const latestStamp = sqlite
-    .prepare<unknown[], number | null>('select max(stamp) from receipts where owner = ?')
+  const prune = sqlite.prepare('delete from receipts where owner = ? and received_at < ?');
+  const lastPush = sqlite
+    .prepare<unknown[], number | null>('select max(received_at) from receipts where owner = ?')
     .pluck();
-  const timeFor = (userId: string) => Math.max(services.now(), latestStamp.get(userId) ?? 0);
+  const timeFor = (userId: string) => Math.max(services.now(), lastPush.get(userId) ?? 0);
 
   function push(account: Account, { sentAt, notBefore, batches }: Push): PushReply {
     const time = timeFor(account.id);
@@ -52,7 +52,7 @@ export function createPushHandler(services: Services): PushHandler {
         const madeAt = services.now() - (sentAt - batch.madeAt);
         const stamp = Math.min(time, Math.max(madeAt, batch.after, reply.stamp));
         receipt = { stamp, rejected: JSON.stringify(applyBatch(writer, batch, stamp)) };
-        addReceipt.run(account.id, batch.id, stamp, receipt.rejected);
+        addReceipt.run(account.id, batch.id, stamp, time, receipt.rejected);
       }
       reply.stamp = Math.max(reply.stamp, receipt.stamp);
       reply.rejected.push(...JSON.parse(receipt.rejected));

@@ -45,11 +45,12 @@ export const receipts = sqliteTable(
     owner: owner().notNull(),
     batchId: text('batch_id').notNull(),
     stamp: integer('stamp').notNull(),
+    receivedAt: integer('received_at').notNull(),
     rejected: text('rejected').notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.owner, table.batchId] }),
-    index('receipts_by_stamp').on(table.owner, table.stamp),
+    index('receipts_by_age').on(table.owner, table.receivedAt),
   ],
 );
 
