@@ -12,8 +12,9 @@ export function perRecord<Key extends object, Value>(
 ): (record: Key) => Value {
   const results = new WeakMap<Key, Value>();
   return (record) => {
-    if (!results.has(record)) results.set(record, compute(record));
-    return results.get(record) as Value;
+    let result = results.get(record);
+    if (result === undefined) results.set(record, (result = compute(record)));
+    return result;
   };
 }
 

@@ -94,7 +94,8 @@ export function filterBooks(
   };
   for (const book of books) {
     const { copy, edition } = book;
-    if (!filter.badges.every((kind) => hasBadge(copy, kind)) || !isFound(book)) continue;
+    if (filter.badges.length > 0 && !filter.badges.every((kind) => hasBadge(copy, kind))) continue;
+    if (words.length > 0 && !isFound(book)) continue;
     const onShelf = !filter.shelfId || copy.shelfIds.includes(filter.shelfId);
     const inSeries = !filter.seriesId || edition.seriesId === filter.seriesId;
     if (inSeries) for (const id of copy.shelfIds) tally(result.shelfCounts, id);

@@ -16,8 +16,9 @@ import { SelectionBar } from '../../features/library/browse/SelectionBar';
 import { useSelection } from '../../features/library/browse/useSelection';
 import { useShownBooks } from '../../features/library/browse/useShownBooks';
 import { useBooks } from '../../features/library/useBooks';
+import { RestWhileHidden } from '../../platform/RestWhileHidden';
 
-export function LibraryScreen(): ReactElement {
+function LibraryPage(): ReactElement {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const all = useBooks();
@@ -66,6 +67,14 @@ export function LibraryScreen(): ReactElement {
         }
       />
     </Page>
+  );
+}
+
+export function LibraryScreen(): ReactElement {
+  return (
+    <RestWhileHidden>
+      <LibraryPage />
+    </RestWhileHidden>
   );
 }
 
