@@ -39,8 +39,8 @@ export function ScheduledList(): ReactElement {
         {listed.slice(0, shown).map(({ id, fireAt, title, target }) => (
           <ListRow
             key={id}
-            title={title}
-            detail={instantLabel(fireAt, zone, 'weekday')}
+            title={instantLabel(fireAt, zone, 'weekday')}
+            detail={title}
             onPress={() => open(target)}
           />
         ))}

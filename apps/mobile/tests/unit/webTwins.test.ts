@@ -1,0 +1,32 @@
+import { globSync } from 'node:fs';
+import path from 'node:path';
+import ts from 'typescript';
+import { expect, test } from 'vitest';
+
+// Importers are type-checked against the phone's file alone, so nothing else would notice a gap.
+const source = path.resolve(import.meta.dirname, '../../src');
+const twins = globSync('**/*.web.{ts,tsx}', { cwd: source }).map((web) => {
+  const [phone] = globSync(web.replace(/\.web\.tsx?$/, '.{ts,tsx}'), { cwd: source });
+  return { web, phone };
+});
+
+const program = ts.createProgram(
+  twins.flatMap(({ web, phone }) => [web, phone ?? web]).map((file) => path.join(source, file)),
+  { noResolve: true, noLib: true, types: [], jsx: ts.JsxEmit.Preserve },
+);
+const checker = program.getTypeChecker();
+
+function exportedValues(file: string) {
+  const module = checker.getSymbolAtLocation(program.getSourceFile(path.join(source, file)));
+  return checker
+    .getExportsOfModule(module)
+    .filter(({ flags }) => flags & (ts.SymbolFlags.Value | ts.SymbolFlags.Alias))
+    .map(({ name }) => name)
+    .sort();
+}
+
+test.each(twins)('$web exports what $phone does', ({ web, phone }) => {
+  expect(phone).toBeDefined();
+  expect(exportedValues(web)).not.toEqual([]);
+  expect(exportedValues(web)).toEqual(exportedValues(phone));
+});
