@@ -1,13 +1,9 @@
-import { corners, space } from '@bookbox/design';
+import { space } from '@bookbox/design';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Glyph } from '../components/Glyph';
-import { Touch } from '../components/Touch';
-import { Txt } from '../components/Txt';
 import { themed } from '../theme/palette';
-import { tabRoutes } from './tabs';
+import { DecisionsTabButton, TabButton, type TabName } from './TabButton';
 
 interface Props extends BottomTabBarProps {
   rail: boolean;
@@ -15,7 +11,7 @@ interface Props extends BottomTabBarProps {
 
 /** The tab bar of a phone, or the side rail of a wider screen. */
 export function TabStrip({ state, navigation, insets, rail }: Props): ReactElement {
-  const { t } = useTranslation();
+  const select = useCallback((name: TabName) => navigation.navigate(name), [navigation]);
   const styles = useStyles();
   const frame = rail
     ? [styles.rail, { paddingTop: insets.top + space.md, paddingLeft: insets.left }]
@@ -24,32 +20,14 @@ export function TabStrip({ state, navigation, insets, rail }: Props): ReactEleme
     <View role="navigation" style={frame}>
       <View role="tablist" style={rail ? styles.railTabs : styles.barTabs}>
         {state.routes.map((route, index) => {
-          const name = route.name as keyof typeof tabRoutes;
-          const selected = index === state.index;
-          const ink = selected ? 'accent' : 'faint';
-          const label = t(`tabs.${name}`);
+          const Tab = route.name === 'Decisions' ? DecisionsTabButton : TabButton;
           return (
-            <Touch
+            <Tab
               key={route.key}
-              role="tab"
-              aria-selected={selected}
-              aria-label={label}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <View style={[styles.icon, selected && styles.selected]}>
-                <Glyph icon={tabRoutes[name].icon} ink={ink} size={21} />
-              </View>
-              <Txt
-                type="tiny"
-                ink={ink}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
-              >
-                {label}
-              </Txt>
-            </Touch>
+              name={route.name as TabName}
+              selected={index === state.index}
+              onSelect={select}
+            />
           );
         })}
       </View>
@@ -63,8 +41,5 @@ const useStyles = themed((palette) =>
     rail: { backgroundColor: palette.card, borderRightWidth: 1, borderColor: palette.line },
     barTabs: { flexDirection: 'row', paddingHorizontal: space.xs },
     railTabs: { width: 88, gap: space.sm },
-    tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
-    icon: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: corners.round },
-    selected: { backgroundColor: palette.accent.wash },
   }),
 );

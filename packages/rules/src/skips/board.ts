@@ -15,6 +15,8 @@ export interface DecisionMonth {
   listed: BoxCycle[];
   /** Every box's cycle in the month, open or not. */
   all: BoxCycle[];
+  /** Those of `all` that are not listed. */
+  unlisted: BoxCycle[];
 }
 
 export interface DecisionBoard {
@@ -40,7 +42,7 @@ export function cycleIn(box: BoxState, month: string): Cycle | undefined {
   return box.cycles.find((cycle) => cycle.month === month);
 }
 
-export function cyclesIn(boxes: readonly BoxState[], month: string): BoxCycle[] {
+function cyclesIn(boxes: readonly BoxState[], month: string): BoxCycle[] {
   return boxes.flatMap((box) => {
     const cycle = cycleIn(box, month);
     return cycle ? [{ box, cycle }] : [];
@@ -57,6 +59,15 @@ function listedCycles(box: BoxState, now: number): Cycle[] {
 /** Closed cycles of which it is not known whether they were skipped, oldest first. */
 export function unansweredCycles(box: BoxState, now: number): Cycle[] {
   return box.cycles.filter((cycle) => cycle.closesAt <= now && awaitsAnswer(cycle));
+}
+
+/** Skips that were started and not confirmed, while there is still time to make them. */
+export function unconfirmedSkips(boxes: readonly BoxState[], now: number): BoxCycle[] {
+  return boxes.flatMap((box) =>
+    listedCycles(box, now)
+      .filter(isUnconfirmed)
+      .map((cycle) => ({ box, cycle })),
+  );
 }
 
 /** How many cycles wait for an answer, missed ones included. */
@@ -95,11 +106,12 @@ export function decisionBoard(boxes: readonly BoxState[], clock: Clock): Decisio
     .sort((a, b) => a.cycle.closesAt - b.cycle.closesAt || byName(a, b));
   const undecided = listed.filter(({ cycle }) => awaitsAnswer(cycle));
   return {
-    months: [...new Set(listed.map(({ cycle }) => cycle.month))].map((month) => ({
-      month,
-      listed: listed.filter(({ cycle }) => cycle.month === month),
-      all: cyclesIn(boxes, month),
-    })),
+    months: [...new Set(listed.map(({ cycle }) => cycle.month))].map((month) => {
+      const all = cyclesIn(boxes, month);
+      const inMonth = listed.filter(({ cycle }) => cycle.month === month);
+      const unlisted = all.filter(({ box }) => !inMonth.some((item) => item.box === box));
+      return { month, listed: inMonth, all, unlisted };
+    }),
     missed: boxes
       .flatMap((box) => unansweredCycles(box, clock.now).map((cycle) => ({ box, cycle })))
       .sort((a, b) => b.cycle.closesAt - a.cycle.closesAt || byName(a, b)),

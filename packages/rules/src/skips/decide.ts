@@ -72,7 +72,7 @@ export function restoreDecision(cycle: Cycle): CycleChange {
  */
 export function keepUndecided(
   cycles: readonly Cycle[],
-  closedBy: string,
+  closedBy: string | null,
   now: number,
 ): { changes: CycleChange[]; undo: CycleChange[] } {
   const undecided = cycles.filter(({ decision }) => decision === 'undecided');

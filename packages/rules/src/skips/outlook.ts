@@ -1,8 +1,9 @@
 /** What today's skips mean for the months ahead. */
+import type { SkipPolicy } from '@bookbox/schemas';
 import { monthAt, monthIndex } from '../time/calendar';
 import { today, type Clock } from '../time/zones';
 import type { BoxState } from './boxState';
-import { allowanceStart, isSkipped, type CountsAsSkip } from './counters';
+import { allowanceStart, isSkipped, type CountsAsSkip, type SkipsUsed } from './counters';
 import type { Cycle } from './cycles';
 import { CADENCE_MONTHS } from './dates';
 import { judgeSkip, skipsLeft, type SkipsLeft, type SkipVerdict } from './verdict';
@@ -33,6 +34,19 @@ export function nextSkippable(box: BoxState, cycle: Cycle): Cycle | null {
   return droughtAfter(box, cycle, (other) => other.index !== cycle.index && isSkipped(other)).until;
 }
 
+function leftAfterOne(policy: SkipPolicy, used: SkipsUsed): SkipsLeft {
+  return skipsLeft(policy, { year: used.year + 1, row: used.row + 1 });
+}
+
+/** The skips left beside a cycle, counting its own once it is skipped. */
+export function skipsLeftAsRecorded(
+  policy: SkipPolicy,
+  cycle: Cycle,
+  verdict: SkipVerdict,
+): SkipsLeft {
+  return isSkipped(cycle) ? leftAfterOne(policy, verdict.used) : verdict.left;
+}
+
 /** What is left after skipping this cycle, and which boxes would then have to be taken. */
 export function afterSkipping(
   box: BoxState,
@@ -40,7 +54,7 @@ export function afterSkipping(
   { used }: SkipVerdict,
 ): SkipDrought & { left: SkipsLeft } {
   return {
-    left: skipsLeft(box.policy, { year: used.year + 1, row: used.row + 1 }),
+    left: leftAfterOne(box.policy, used),
     ...droughtAfter(box, cycle, (other) => other.index === cycle.index || isSkipped(other)),
   };
 }
@@ -87,9 +101,9 @@ export interface StripMonth {
   event: AllowanceEvent | undefined;
 }
 
-/** Twelve months around this one, or whole years before or after those. */
-export function yearStrip(box: BoxState, clock: Clock, yearsAway = 0): StripMonth[] {
-  const from = monthIndex(today(clock)) - STRIP_MONTHS_PAST + yearsAway * STRIP_MONTHS;
+/** Twelve months around this one. */
+export function yearStrip(box: BoxState, clock: Clock): StripMonth[] {
+  const from = monthIndex(today(clock)) - STRIP_MONTHS_PAST;
   const pencilled = judgePencilled(box, clock.now);
   const events = allowanceEvents(box);
   return Array.from({ length: STRIP_MONTHS }, (_, offset) => {

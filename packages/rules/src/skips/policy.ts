@@ -30,14 +30,22 @@ const CLEARED: SkipPolicy = {
   boxMonthOffset: 0,
 };
 
-/** The fewest overrides that turn the catalog's policy into this one. */
-export function overridesFor(catalog: SkipPolicy, wanted: SkipPolicy): SkipPolicy {
+/**
+ * The overrides that turn the catalog's policy into this one. One that the subscriber already has
+ * stays theirs even while the catalog agrees with it.
+ */
+export function overridesFor(
+  catalog: SkipPolicy,
+  wanted: SkipPolicy,
+  held: SkipPolicy = {},
+): SkipPolicy {
   const cleared = Object.entries(CLEARED).filter(
     ([field]) => field in catalog && !(field in wanted),
   );
   const overrides: SkipPolicy = Object.fromEntries(
     [...cleared, ...Object.entries(wanted)].filter(
-      ([field, value]) => value !== catalog[field as keyof SkipPolicy],
+      ([field, value]) =>
+        value !== catalog[field as keyof SkipPolicy] || value === held[field as keyof SkipPolicy],
     ),
   );
   // A method and its target only make sense together.

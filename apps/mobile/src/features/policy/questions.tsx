@@ -24,7 +24,10 @@ const LIKELY_ZONES = [
 ];
 
 function useAnswer<Name extends keyof PolicyValues>(name: Name): PolicyValues[Name] {
-  return useWatch({ name: `policy.${name}` }) as PolicyValues[Name];
+  return useWatch<{ policy: PolicyValues }, 'policy', unknown, PolicyValues[Name]>({
+    name: 'policy',
+    compute: (policy) => policy[name],
+  });
 }
 
 /** "Not sure" is left out where it would only fall back to the catalog's answer. */

@@ -12,3 +12,5 @@ export { account } from './account';
 export { catalog } from './catalog';
 export { community } from './community';
 export { reminders } from './reminders';
+export { skips } from './skips';
+export { subscription } from './subscription';

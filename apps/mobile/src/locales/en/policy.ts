@@ -30,9 +30,9 @@ export const policy = {
     rowUnlimited: 'No limit on skips in a row.',
     rowUnknown: 'The limit on skips in a row is not known.',
     cancel: {
-      per_year: 'A {{nth}} skip {{year}} risks cancellation.',
-      in_a_row: 'A {{nth}} skip in a row risks cancellation.',
-      either: 'A {{nth}} skip, in a row or {{year}}, risks cancellation.',
+      per_year: 'The {{nth}} skip {{year}} risks cancellation.',
+      in_a_row: 'The {{nth}} skip in a row risks cancellation.',
+      either: 'The {{nth}} skip, in a row or {{year}}, risks cancellation.',
     },
     noSkipUntil: 'No skips before {{date}}.',
     firstBox: 'Your first box cannot be skipped.',

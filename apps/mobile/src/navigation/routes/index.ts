@@ -1,11 +1,13 @@
 import { communityRoutes } from './community';
 import { libraryRoutes } from './library';
 import { membershipRoutes } from './membership';
+import { skipRoutes } from './skips';
 import { spendingRoutes } from './spending';
 import { reminderRoutes } from './reminders';
 
 /** Every screen above the tabs, with the path that links to it. One file an area. */
 export const stackRoutes = {
+  ...skipRoutes,
   ...communityRoutes,
   ...libraryRoutes,
   ...membershipRoutes,

@@ -1,8 +1,58 @@
+import { countToAnswer, type BoxState } from '@bookbox/rules';
+import { useNavigation } from '@react-navigation/native';
+import Package from 'lucide-react-native/icons/package';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconAction } from '../../components/Action';
+import { Blank } from '../../components/Blank';
 import { Page } from '../../components/Page';
+import { PageList } from '../../components/PageList';
+import { BoxCard } from '../../features/dashboard/BoxCard';
+import { DashboardTop } from '../../features/dashboard/DashboardTop';
+import { useBoxes } from '../../features/skips/useBoxes';
+import { useClock } from '../../state/clock';
+
+const keyOf = (box: BoxState): string => box.subscription.id;
+const renderBox = ({ item }: { item: BoxState }): ReactElement => <BoxCard box={item} />;
 
 export function DashboardScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Page tab title={t('tabs.Dashboard')} />;
+  const { t } = useTranslation(['skips', 'common']);
+  const navigation = useNavigation();
+  const boxes = useBoxes();
+  const { now } = useClock();
+  const add = (): void => navigation.navigate('AddSubscription');
+  const active = boxes.filter(({ toDecide }) => toDecide).length;
+  const caption = [
+    t('dashboard.boxes', { count: active }),
+    t('dashboard.toAnswer', { count: countToAnswer(boxes, now) }),
+  ];
+  return (
+    <Page
+      tab
+      fill
+      title={t('common:tabs.Dashboard')}
+      caption={boxes.length > 0 ? caption.join(' · ') : undefined}
+      actions={
+        boxes.length > 0 && (
+          <IconAction kind="main" icon={Plus} label={t('dashboard.add')} onPress={add} />
+        )
+      }
+    >
+      <PageList
+        data={boxes}
+        keyExtractor={keyOf}
+        renderItem={renderBox}
+        ListHeaderComponent={DashboardTop}
+        ListEmptyComponent={
+          <Blank
+            icon={Package}
+            title={t('dashboard.emptyTitle')}
+            body={t('dashboard.emptyBody')}
+            action={{ label: t('dashboard.emptyAction'), onPress: add }}
+          />
+        }
+      />
+    </Page>
+  );
 }

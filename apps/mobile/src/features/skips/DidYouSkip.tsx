@@ -1,0 +1,52 @@
+import type { BoxCycle } from '@bookbox/rules';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Action } from '../../components/Action';
+import { Inline } from '../../components/Flex';
+import { Notice } from '../../components/Notice';
+import { monthLabel } from '../../locales/dates';
+import { decide, dropStartedSkip } from './actions';
+
+/** Yes and No, and Later where there is a screen to leave once answered. */
+export function SkipAnswers({
+  onAnswered,
+  ...item
+}: BoxCycle & { onAnswered?(): void }): ReactElement {
+  const { t } = useTranslation('skips');
+  const answer = async (saving: Promise<boolean>): Promise<void> => {
+    if (await saving) onAnswered?.();
+  };
+  return (
+    <Inline wrap>
+      <Action
+        grow
+        kind="main"
+        label={t('confirm.yes')}
+        onPress={() => void answer(decide(item, 'skip'))}
+      />
+      <Action grow label={t('confirm.no')} onPress={() => void answer(dropStartedSkip(item))} />
+      {onAnswered && <Action grow label={t('confirm.later')} onPress={onAnswered} />}
+    </Inline>
+  );
+}
+
+/** Stays wherever the box is shown, until the user says whether they skipped. */
+export function DidYouSkip(item: BoxCycle): ReactElement {
+  const { t } = useTranslation('skips');
+  const about = t('confirm.about', {
+    name: item.box.subscription.name,
+    month: monthLabel(item.cycle.month, 'name'),
+  });
+  return (
+    <Notice
+      tone="caution"
+      icon={CircleQuestionMark}
+      title={t('confirm.title')}
+      text={about}
+      testID="unconfirmed"
+    >
+      <SkipAnswers {...item} />
+    </Notice>
+  );
+}

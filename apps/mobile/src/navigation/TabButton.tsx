@@ -1,0 +1,80 @@
+import { corners, space } from '@bookbox/design';
+import { countToAnswer } from '@bookbox/rules';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Glyph } from '../components/Glyph';
+import { Touch } from '../components/Touch';
+import { Txt } from '../components/Txt';
+import { useBoxes } from '../features/skips/useBoxes';
+import { useClock } from '../state/clock';
+import { themed } from '../theme/palette';
+import { tabRoutes } from './tabs';
+
+export type TabName = keyof typeof tabRoutes;
+
+const MOST_COUNTED = 99;
+
+interface Props {
+  name: TabName;
+  selected: boolean;
+  count?: number;
+  onSelect(name: TabName): void;
+}
+
+export const TabButton = memo(function TabButton({
+  name,
+  selected,
+  count = 0,
+  onSelect,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const ink = selected ? 'accent' : 'faint';
+  const label = t(`tabs.${name}`);
+  return (
+    <Touch
+      role="tab"
+      aria-selected={selected}
+      aria-label={count > 0 ? t('tabs.undecided', { name: label, count }) : label}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
+      <View style={[styles.icon, selected && styles.selected]}>
+        <Glyph icon={tabRoutes[name].icon} ink={ink} size={21} />
+        {count > 0 && (
+          <View style={styles.count}>
+            <Txt type="tiny" ink="onFill" centred maxFontSizeMultiplier={1.3}>
+              {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
+            </Txt>
+          </View>
+        )}
+      </View>
+      <Txt type="tiny" ink={ink} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
+        {label}
+      </Txt>
+    </Touch>
+  );
+});
+
+export function DecisionsTabButton(props: Props): ReactElement {
+  return <TabButton {...props} count={countToAnswer(useBoxes(), useClock().now)} />;
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+    icon: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: corners.round },
+    selected: { backgroundColor: palette.accent.wash },
+    count: {
+      position: 'absolute',
+      top: -2,
+      left: 26,
+      minWidth: 18,
+      paddingHorizontal: space.xs,
+      paddingVertical: 2,
+      borderRadius: corners.round,
+      backgroundColor: palette.fill,
+    },
+  }),
+);
