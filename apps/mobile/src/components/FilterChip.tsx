@@ -30,7 +30,12 @@ export function FilterChip({
   const ink = on ? tone : 'neutral';
   const shownIcon = on ? Check : icon;
   return (
-    <Touch {...touch} role={role} aria-checked={on} style={styles.target}>
+    <Touch
+      {...touch}
+      role={role}
+      aria-checked={role === 'button' ? undefined : on}
+      style={styles.target}
+    >
       <View style={[styles.chip, tint]}>
         {shownIcon && <Glyph icon={shownIcon} ink={ink} size={14} />}
         <Txt type="smallStrong" ink={ink}>

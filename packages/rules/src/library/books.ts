@@ -18,6 +18,13 @@ export function perRecord<Key extends object, Value>(
   };
 }
 
+/** In how many of the lists each id is. */
+export function countIds(lists: readonly (readonly string[])[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const ids of lists) for (const id of ids) counts.set(id, (counts.get(id) ?? 0) + 1);
+  return counts;
+}
+
 const joined = new WeakMap<Copy, Book>();
 
 /** A book keeps its identity until its copy or edition changes, so that rows need not redraw. */

@@ -1,6 +1,7 @@
 import type { Edition, Series } from '@bookbox/schemas';
-import { BADGE_KINDS, type BadgeKind, hasBadge } from './badges';
-import { type Book, perRecord } from './books';
+import { type BadgeKind, hasBadge } from './badges';
+import { type Book, countIds, perRecord } from './books';
+import { titleKey } from './duplicates';
 import { foldText, nameKey } from './foldText';
 import { parseIsbn } from './isbn';
 import { compareKeys } from './names';
@@ -18,12 +19,10 @@ export interface BookFilter {
 
 export const NO_FILTER: BookFilter = { search: '', badges: [], shelfId: null, seriesId: null };
 
-/** The books that pass, and how many there would be after choosing each badge, shelf or series. */
+/** The books that pass, and how many of them have each badge. */
 export interface FilteredBooks {
-  books: Book[];
+  books: readonly Book[];
   badgeCounts: Record<BadgeKind, number>;
-  shelfCounts: Map<string, number>;
-  seriesCounts: Map<string, number>;
 }
 
 /** A title as a library files it. */
@@ -38,13 +37,24 @@ const authorOrder = perRecord(({ author }: Edition) => {
   return `${first.slice(first.lastIndexOf(' ') + 1)} ${first}`;
 });
 
-const editionWords = perRecord(({ title, author, boxName, isbn }: Edition) =>
-  nameKey(`${title} ${author} ${boxName} ${isbn ?? ''}`),
+const editionWords = perRecord(
+  (edition: Edition) =>
+    `${titleKey(edition)} ${nameKey(`${edition.author} ${edition.boxName}`)} ${edition.isbn ?? ''}`,
 );
 
 const seriesWords = perRecord(({ name }: Series) => nameKey(name));
 
-/** Folds a book's text ahead of time, so that the first keystroke of a search need not. */
+/** What each of these books is searched by, in their order. */
+const searchTexts = perRecord((books: readonly Book[]) =>
+  perRecord((series: ReadonlyMap<string, Series>) =>
+    books.map(({ edition }) => {
+      const own = edition.seriesId && series.get(edition.seriesId);
+      return own ? `${editionWords(edition)} ${seriesWords(own)}` : editionWords(edition);
+    }),
+  ),
+);
+
+/** Folds a book's text ahead of time, so that the first search or scan need not. */
 export function prepareSearch({ edition }: Book): void {
   editionWords(edition);
 }
@@ -66,43 +76,40 @@ export function sortBooks(books: readonly Book[], order: BookOrder | 'series'): 
   return [...books].sort(COMPARE[order]);
 }
 
-function tally(counts: Map<string, number>, id: string | null): void {
-  if (id) counts.set(id, (counts.get(id) ?? 0) + 1);
-}
-
 /** Every word searched for must be in the title, author, series, box or ISBN. */
 export function filterBooks(
   books: readonly Book[],
-  filter: BookFilter,
+  { search, badges, shelfId, seriesId }: BookFilter,
   series: ReadonlyMap<string, Series>,
 ): FilteredBooks {
-  const words = foldText(parseIsbn(filter.search) ?? filter.search)
-    .split(' ')
-    .filter(Boolean);
-  const isFound = ({ edition }: Book): boolean =>
-    words.every((word) => {
-      if (editionWords(edition).includes(word) || edition.title.includes(word)) return true;
-      const own = series.get(edition.seriesId ?? '');
-      return own !== undefined && seriesWords(own).includes(word);
-    });
-
-  const result: FilteredBooks = {
-    books: [],
-    badgeCounts: { signed: 0, numbered: 0, sprayedEdges: 0 },
-    shelfCounts: new Map(),
-    seriesCounts: new Map(),
-  };
-  for (const book of books) {
-    const { copy, edition } = book;
-    if (filter.badges.length > 0 && !filter.badges.every((kind) => hasBadge(copy, kind))) continue;
-    if (words.length > 0 && !isFound(book)) continue;
-    const onShelf = !filter.shelfId || copy.shelfIds.includes(filter.shelfId);
-    const inSeries = !filter.seriesId || edition.seriesId === filter.seriesId;
-    if (inSeries) for (const id of copy.shelfIds) tally(result.shelfCounts, id);
-    if (onShelf) tally(result.seriesCounts, edition.seriesId);
-    if (!onShelf || !inSeries) continue;
-    result.books.push(book);
-    for (const kind of BADGE_KINDS) if (hasBadge(copy, kind)) result.badgeCounts[kind]++;
+  let found = books;
+  const wanted = foldText(parseIsbn(search) ?? search);
+  if (wanted) {
+    const words = wanted.split(' ');
+    const texts = searchTexts(books)(series);
+    found = books.filter((_book, at) => words.every((word) => texts[at]?.includes(word)));
   }
-  return result;
+  if (shelfId) found = found.filter(({ copy }) => copy.shelfIds.includes(shelfId));
+  if (seriesId) found = found.filter(({ edition }) => edition.seriesId === seriesId);
+  for (const kind of badges) found = found.filter(({ copy }) => hasBadge(copy, kind));
+
+  const badgeCounts = { signed: 0, numbered: 0, sprayedEdges: 0 };
+  for (const { copy } of found) {
+    if (copy.signed) badgeCounts.signed++;
+    if (copy.numbered !== null) badgeCounts.numbered++;
+    if (copy.sprayedEdges) badgeCounts.sprayedEdges++;
+  }
+  return { books: found, badgeCounts };
+}
+
+/** How many of these books each shelf, or each series, has. */
+export function countByGroup(
+  books: readonly Book[],
+  kind: 'shelves' | 'series',
+): Map<string, number> {
+  return countIds(
+    books.map(({ copy, edition }) =>
+      kind === 'shelves' ? copy.shelfIds : [edition.seriesId ?? ''],
+    ),
+  );
 }

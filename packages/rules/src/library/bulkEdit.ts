@@ -1,5 +1,6 @@
 import type { Change, Copy, Fields } from '@bookbox/schemas';
 import { type BadgeKind, hasBadge } from './badges';
+import { countIds } from './books';
 
 /** What is chosen for many copies at once. Whatever is absent stays as each copy has it. */
 export interface BulkEdit {
@@ -60,18 +61,10 @@ export function shareOf(
 
 /** The shelves that all of the copies are on, and those that only some are. */
 export function sharedShelves(copies: readonly Copy[]): { all: string[]; some: string[] } {
-  const counts = countShelved(copies);
+  const counts = countIds(copies.map(({ shelfIds }) => shelfIds));
   const ids = [...counts.keys()];
   return {
     all: ids.filter((id) => counts.get(id) === copies.length),
     some: ids.filter((id) => counts.get(id) !== copies.length),
   };
-}
-
-/** How many of the copies are on each shelf. */
-export function countShelved(copies: readonly Copy[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const { shelfIds } of copies)
-    for (const id of shelfIds) counts.set(id, (counts.get(id) ?? 0) + 1);
-  return counts;
 }

@@ -21,7 +21,7 @@ export interface DuplicateIndex {
 export type DuplicateVerdict =
   { kind: 'owned' | 'other_edition'; count: number } | { kind: 'imported'; status: string };
 
-const titleKey = perRecord((edition: Edition) => nameKey(edition.title));
+export const titleKey = perRecord((edition: Edition) => nameKey(edition.title));
 
 function file(index: Map<string, Book[]>, key: string | null, book: Book): void {
   if (!key) return;

@@ -21,6 +21,8 @@ const BETWEEN_WORDS = /[^\p{L}\p{N}\p{M}]+/gu;
 
 /** Text for comparing and searching: words without case, accents or punctuation, in any script. */
 export function foldText(text: string): string {
+  // Most titles and names are plain words, and need none of the Unicode work.
+  if (/^[a-z\d]+(?: [a-z\d]+)*$/i.test(text)) return text.toLowerCase();
   const folded = text
     .replace(APOSTROPHES, '')
     .normalize('NFKD')

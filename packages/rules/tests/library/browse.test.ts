@@ -1,5 +1,12 @@
 import { expect, test } from 'vitest';
-import { type BookFilter, filterBooks, NO_FILTER, seriesProgress, sortBooks } from '../../src';
+import {
+  type BookFilter,
+  countByGroup,
+  filterBooks,
+  NO_FILTER,
+  seriesProgress,
+  sortBooks,
+} from '../../src';
 import { memoryLibrary } from './records';
 
 const { add, save, books, records } = memoryLibrary();
@@ -30,11 +37,11 @@ test('filters combine, and each count is what choosing it would show', () => {
   const result = filtered({ badges: ['signed'], shelfId: 'top' });
   expect(result.books).toHaveLength(1);
   expect(result.badgeCounts).toEqual({ signed: 1, numbered: 0, sprayedEdges: 1 });
-  expect([...filtered({ shelfId: 'top' }).shelfCounts]).toEqual([
+  expect([...countByGroup(books(), 'shelves')]).toEqual([
     ['top', 2],
     ['low', 1],
   ]);
-  expect(filtered({ shelfId: 'top' }).seriesCounts.get('tide')).toBe(1);
+  expect(countByGroup(filtered({ shelfId: 'top' }).books, 'series').get('tide')).toBe(1);
 });
 
 test('titles sort without their article or accents', () => {

@@ -20,7 +20,6 @@ export const library = {
   },
   filter: {
     all: { shelves: 'All shelves', series: 'All series' },
-    choice: '{{name}} ({{count}})',
     none: 'No books match',
     noneBody: 'Try fewer words or fewer filters.',
     clear: 'Clear filters',

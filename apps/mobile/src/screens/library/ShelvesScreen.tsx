@@ -1,11 +1,11 @@
-import { bulkEditChanges, countShelved, sortByName } from '@bookbox/rules';
+import { bulkEditChanges, countByGroup, sortByName } from '@bookbox/rules';
 import type { Shelf } from '@bookbox/schemas';
 import { useNavigation } from '@react-navigation/native';
 import LibraryIcon from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { saveChanges, useRecords } from '../../api/records';
+import { readRecords, saveChanges, useRecords } from '../../api/records';
 import { Action, IconAction } from '../../components/Action';
 import { AskSheet } from '../../components/AskSheet';
 import { Blank } from '../../components/Blank';
@@ -15,14 +15,15 @@ import { Txt } from '../../components/Txt';
 import { showBooks } from '../../features/library/browse/browseState';
 import { GroupRow } from '../../features/library/GroupRow';
 import { NameSheet } from '../../features/library/NameSheet';
+import { useBooks } from '../../features/library/useBooks';
 
 export function ShelvesScreen(): ReactElement {
   const { t } = useTranslation(['library', 'common']);
   const navigation = useNavigation();
   const records = useRecords('shelves');
-  const copies = useRecords('copies');
+  const books = useBooks();
   const shelves = useMemo(() => sortByName(records), [records]);
-  const counts = useMemo(() => countShelved(copies), [copies]);
+  const counts = useMemo(() => countByGroup(books, 'shelves'), [books]);
   const [sheet, setSheet] = useState<{ shelf?: Shelf; isDeleting?: boolean }>();
   const shelf = sheet?.shelf;
   const close = (): void => setSheet(undefined);
@@ -30,7 +31,7 @@ export function ShelvesScreen(): ReactElement {
 
   function remove({ id }: Shelf): void {
     close();
-    const { changes } = bulkEditChanges(copies, { shelves: { [id]: false } });
+    const { changes } = bulkEditChanges(readRecords('copies'), { shelves: { [id]: false } });
     void saveChanges([...changes, { op: 'delete', kind: 'shelves', id }]);
   }
 
