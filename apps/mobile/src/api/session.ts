@@ -1,5 +1,6 @@
 import { codeReplySchema } from '@bookbox/schemas';
 import { create } from 'zustand';
+import { resetAddressBar } from '../platform/addressBar';
 import { tokenVault } from '../platform/keychain';
 import { FIXED_SERVER } from '../platform/serverAddress';
 import { deviceStorage } from '../platform/storage';
@@ -110,6 +111,8 @@ export async function signInWithCode(server: string, email: string, code: string
 async function leave(keep: Partial<SavedSession>): Promise<void> {
   const { server, email } = useSession.getState();
   const session = { server, email, accountId: null, ...keep };
+  // Whoever signs in next starts at the Dashboard, unless they are only coming back.
+  if (!session.wasEnded) resetAddressBar();
   await Promise.all([enter(session), remember(session)]);
 }
 

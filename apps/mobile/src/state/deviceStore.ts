@@ -26,6 +26,8 @@ export async function openDeviceStores(accountScope: string | null): Promise<voi
 export function createDeviceStore<T extends object>(name: string, initial: T): DeviceStore<T> {
   const store = createStore<T>(() => initial);
   const revive = (text: string | null): T => ({ ...initial, ...JSON.parse(text ?? '{}') });
+  const matches = (text: string | null, state: T) =>
+    JSON.stringify(revive(text)) === JSON.stringify(state);
   let key: string | null = null;
   let stopWatching = () => {};
   let work = Promise.resolve();
@@ -42,7 +44,7 @@ export function createDeviceStore<T extends object>(name: string, initial: T): D
         while ((await task(at, await read())) === false);
       } finally {
         const text = await read().finally(() => (waiting -= 1));
-        const isShown = text === JSON.stringify(store.getState());
+        const isShown = matches(text, store.getState());
         if (at === key && waiting === 0 && !isShown) store.setState(revive(text), true);
       }
     });
@@ -77,7 +79,7 @@ export function createDeviceStore<T extends object>(name: string, initial: T): D
       const before = store.getState();
       const after = apply(before);
       const written = inTurn((at, text) => {
-        const next = text === JSON.stringify(before) ? after : apply(revive(text));
+        const next = matches(text, before) ? after : apply(revive(text));
         return deviceStorage.write({ [at]: JSON.stringify(next) }, [at, text]);
       });
       store.setState(after, true);

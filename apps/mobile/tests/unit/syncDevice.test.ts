@@ -1,6 +1,8 @@
 import type { Change } from '@bookbox/schemas';
 import { expect, test, vi } from 'vitest';
+import release1 from '../fixtures/device-store-1.json';
 import { NewerFormatError } from '../../src/api/engine/journal';
+import { createDevice } from './support/device';
 import { addShelf, createWorld, editBox } from './support/world';
 
 const books = (count: number, title = 'Title'): Change[] =>
@@ -100,4 +102,26 @@ test('a store from a newer release is refused and left untouched', async () => {
   await expect(a.start()).rejects.toThrow(NewerFormatError);
   await expect(a.save(addShelf('Fantasy'))).rejects.toThrow(NewerFormatError);
   expect(a.disk.rows).toEqual(before);
+});
+
+test('a tab does not answer another’s compaction with one of its own', async () => {
+  const world = createWorld();
+  const one = await world.addDevice();
+  const two = await world.start(one);
+  await one.mirror.save(books(5000));
+  await world.syncAll(one, two);
+  one.disk.written = 0;
+  await world.syncAll(one, two);
+  expect(one.disk.written).toBe(0);
+});
+
+test('a store of the first release opens whole, with no network', async () => {
+  const device = createDevice({ server: '', now: Date.now, fetch: () => Promise.reject() });
+  await device.disk.write(release1);
+  const app = await device.start();
+  expect(app.state().position?.account.email).toBe('ann@example.com');
+  expect(app.rows('subscriptions')).toMatchObject([{ name: 'Moth', price: 2900 }]);
+  expect(app.rows('cycles')).toMatchObject([{ month: '2027-02', decision: 'skip' }]);
+  expect(app.rows('shelves')).toMatchObject([{ name: 'Fantasy' }]);
+  expect(app.state().queue).toHaveLength(1);
 });

@@ -60,9 +60,10 @@ export class Mirror {
   private snapshotParts = 0;
 
   constructor(private options: MirrorOptions) {
-    this.journal = openJournal<Entry>(options.storage, options.scope, (entries, anew) =>
-      this.apply(anew ? [{ reset: true, settled: [...this.queue.keys()] }, ...entries] : entries),
-    );
+    this.journal = openJournal<Entry>(options.storage, options.scope, (entries, anew) => {
+      if (anew) this.written = 0;
+      this.apply(anew ? [{ reset: true, settled: [...this.queue.keys()] }, ...entries] : entries);
+    });
   }
 
   private apply(entries: Entry[]): void {

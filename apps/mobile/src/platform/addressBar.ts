@@ -1,0 +1,3 @@
+export function resetAddressBar(): void {
+  // A phone has none.
+}

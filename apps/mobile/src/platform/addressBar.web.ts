@@ -1,0 +1,3 @@
+export function resetAddressBar(): void {
+  window.history.replaceState(null, '', '/app/');
+}
