@@ -1,3 +1,4 @@
+import { zeros } from './signal';
 import type { Scanline } from './scanline';
 
 export interface BarEdge {
@@ -8,7 +9,7 @@ export interface BarEdge {
 
 /** Peaks of the slope. */
 export function findBarEdges({ light, from, to }: Scanline): BarEdge[] {
-  const slopes = new Float64Array(light.length);
+  const slopes = zeros(light.length);
   // Roots even out the contrast of lit and shaded bars.
   for (let i = 1; i < light.length - 1; i++) {
     slopes[i] = Math.sqrt(light[i + 1]!) - Math.sqrt(light[i - 1]!);

@@ -1,4 +1,5 @@
-import { overlapsInto, type DigitCosts } from './glyphs';
+import { zeros } from './signal';
+import { GLYPHS, overlapsInto, type DigitCosts } from './glyphs';
 import { DRAWN_DIGITS } from './symbology';
 
 export interface Guess {
@@ -8,15 +9,15 @@ export interface Guess {
 
 /** The digits that fit best, whatever their check digit. */
 export function likeliestDigits(costs: DigitCosts): Guess {
-  const from = new Uint8Array(DRAWN_DIGITS * 10);
-  const errors = new Float64Array((DRAWN_DIGITS + 1) * 10);
+  const from = zeros(DRAWN_DIGITS * 10);
+  const errors = zeros((DRAWN_DIGITS + 1) * 10);
   for (let place = 0; place < DRAWN_DIGITS; place++) {
-    const { table, at, stride } = overlapsInto(costs, place);
+    const table = overlapsInto(costs, place);
     const row = place * 10;
     for (let digit = 0; digit < 10; digit++) {
       let least = Infinity;
       for (let before = 0; before < 10; before++) {
-        const error = errors[row + before]! + table[at + before * stride + digit]!;
+        const error = errors[row + before]! + table[before * GLYPHS + digit]!;
         if (error >= least) continue;
         least = error;
         from[row + digit] = before;
@@ -39,19 +40,19 @@ export function likeliestValidCode(costs: DigitCosts, except = ''): Guess {
   // A state is the checksum so far and the last digit. State 100 is the path that spells `except`.
   const SAME = 100;
   const from = new Uint8Array(DRAWN_DIGITS * 101);
-  let errors = new Float64Array(101).fill(Infinity);
+  let errors = zeros(101).fill(Infinity);
   let sameSum = costs.lead;
   errors[except[0] === String(costs.lead) ? SAME : costs.lead * 10] = 0;
   for (let place = 0; place < DRAWN_DIGITS; place++) {
-    const { table, at, stride } = overlapsInto(costs, place);
+    const table = overlapsInto(costs, place);
     const weight = place % 2 ? 1 : 3;
     const sameDigit = Number(except[place + 1] ?? 0);
-    const next = new Float64Array(101).fill(Infinity);
+    const next = zeros(101).fill(Infinity);
     for (let state = 0; state <= SAME; state++) {
       const sofar = errors[state]!;
       if (sofar === Infinity) continue;
       const sum = state === SAME ? sameSum : (state / 10) | 0;
-      const row = at + (state === SAME ? Number(except[place]) : state % 10) * stride;
+      const row = (state === SAME ? Number(except[place]) : state % 10) * GLYPHS;
       for (let digit = 0; digit < 10; digit++) {
         const error = sofar + table[row + digit]! + costs.digits[place * 10 + digit]!;
         const to =

@@ -1,5 +1,6 @@
+import { clamp } from '../edges/geometry';
 import { drawBars, SAMPLES_PER_MODULE, type Optics } from './optics';
-import { clamp, dot, leastSquares, localMean, product } from './signal';
+import { dot, leastSquares, localMean, product, zeros } from './signal';
 import { codeEdges } from './symbology';
 import { moduleSize, QUIET, TRACE_LENGTH, TRACE_SHAPES, traceAlong, type Warp } from './warp';
 
@@ -37,13 +38,13 @@ export function compare(totals: Float64Array, { code, warp, optics, tone }: Hypo
   const ink = localMean(model, radius);
   const lightByInk = localMean(product(trace, model), radius);
   const inkByInk = localMean(product(model, model), radius);
-  const contrast = new Float64Array(TRACE_LENGTH);
+  const contrast = zeros(TRACE_LENGTH);
   let floor = 1e-9;
   for (let i = 0; i < TRACE_LENGTH; i++) {
     contrast[i] = (light[i]! * ink[i]! - lightByInk[i]!) / (inkByInk[i]! - ink[i]! ** 2);
     floor += (0.15 * Math.abs(contrast[i]!)) / TRACE_LENGTH;
   }
-  const dark = new Float64Array(TRACE_LENGTH);
+  const dark = zeros(TRACE_LENGTH);
   let error = 0;
   for (let i = 0; i < TRACE_LENGTH; i++) {
     dark[i] = ink[i]! + (light[i]! - trace[i]!) / Math.max(floor, contrast[i]!);

@@ -1,5 +1,5 @@
 import { drawBars, SAMPLES_PER_MODULE, type Optics } from './optics';
-import { dot } from './signal';
+import { dot, zeros } from './signal';
 import {
   DIGIT_MODULES,
   digitStart,
@@ -21,16 +21,16 @@ export interface GlyphSet {
   overhang: number;
 }
 
-const GLYPHS = GLYPH_EDGES.length;
+export const GLYPHS = GLYPH_EDGES.length;
 const PITCH = DIGIT_MODULES * SAMPLES_PER_MODULE;
-const NO_OVERLAPS = new Float64Array(GLYPHS * GLYPHS);
+const NO_OVERLAPS = zeros(GLYPHS * GLYPHS);
 
 export function drawGlyphs(optics: Optics): GlyphSet {
   const overhang = Math.ceil(Math.min(QUIET + 1, 2.5 * optics.blur) * SAMPLES_PER_MODULE);
   const shapes = GLYPH_EDGES.map((edges) =>
     drawBars(edges, optics, -overhang / SAMPLES_PER_MODULE, PITCH + 2 * overhang),
   );
-  const overlaps = new Float64Array(GLYPHS * GLYPHS);
+  const overlaps = zeros(GLYPHS * GLYPHS);
   shapes.forEach((shape, left) => {
     const tail = shape.subarray(PITCH);
     for (let right = left < 20 ? 0 : 20; right < (left < 20 ? 20 : GLYPHS); right++) {
@@ -55,9 +55,9 @@ export interface DigitCosts {
 
 export function scoreDigits(dark: Float64Array, glyphs: GlyphSet, lead: number): DigitCosts {
   const { shapes, energies, guards, overhang, overlaps } = glyphs;
-  const rest = new Float64Array(TRACE_LENGTH);
+  const rest = zeros(TRACE_LENGTH);
   for (let i = 0; i < TRACE_LENGTH; i++) rest[i] = dark[i]! - guards[i]!;
-  const digits = new Float64Array(DRAWN_DIGITS * 10);
+  const digits = zeros(DRAWN_DIGITS * 10);
   for (let place = 0; place < DRAWN_DIGITS; place++) {
     const under = rest.subarray((digitStart(place) + QUIET) * SAMPLES_PER_MODULE - overhang);
     const first = firstGlyph(lead, place);
@@ -69,12 +69,8 @@ export function scoreDigits(dark: Float64Array, glyphs: GlyphSet, lead: number):
   return { lead, base: dot(rest, rest), digits, overlaps };
 }
 
-/** What each digit before `place` adds when `digit` follows it, as a table and a stride. */
-export function overlapsInto(
-  costs: DigitCosts,
-  place: number,
-): { table: Float64Array; at: number; stride: number } {
-  if (place % 6 === 0) return { table: NO_OVERLAPS, at: 0, stride: GLYPHS };
-  const at = firstGlyph(costs.lead, place - 1) * GLYPHS + firstGlyph(costs.lead, place);
-  return { table: costs.overlaps, at, stride: GLYPHS };
+/** The overlaps into `place`: `[before * GLYPHS + digit]`. A guard keeps its neighbours apart. */
+export function overlapsInto({ lead, overlaps }: DigitCosts, place: number): Float64Array {
+  if (place % 6 === 0) return NO_OVERLAPS;
+  return overlaps.subarray(firstGlyph(lead, place - 1) * GLYPHS + firstGlyph(lead, place));
 }

@@ -16,11 +16,14 @@ interface Tiles {
   size: number;
   cos: Float64Array;
   sin: Float64Array;
+  /** How much of a tile's gradient lies in that one direction, from 0 to 1. */
+  coherence: Float64Array;
 }
 
 const TILES = 400;
 const POINTS_PER_TILE = 36;
-const MIN_TILES = 4;
+const MIN_TILES = 6;
+const MIN_COHERENCE = 0.48;
 const SAME_DIRECTION = Math.cos((2 * 16 * Math.PI) / 180);
 
 /** Samples a fixed number of gradients, so the cost does not grow with the frame. */
@@ -30,6 +33,7 @@ function measureTiles({ data, width, height }: LuminanceImage, reach: number): T
   const rows = Math.max(1, Math.round(height / size));
   const cos = new Float64Array(columns * rows);
   const sin = new Float64Array(columns * rows);
+  const coherence = new Float64Array(columns * rows);
   const down = reach * width;
   for (let tile = 0; tile < cos.length; tile++) {
     const left = (tile % columns) * size;
@@ -57,11 +61,12 @@ function measureTiles({ data, width, height }: LuminanceImage, reach: number): T
     xy -= (sumX * sumY) / POINTS_PER_TILE;
     const directed = Math.hypot(xx - yy, 2 * xy);
     if (directed < 1) continue;
-    const weight = ((directed / (xx + yy)) ** 2 * directed ** 0.25) / directed;
+    coherence[tile] = directed / (xx + yy);
+    const weight = (coherence[tile]! ** 2 * directed ** 0.25) / directed;
     cos[tile] = (xx - yy) * weight;
     sin[tile] = 2 * xy * weight;
   }
-  return { columns, rows, size, cos, sin };
+  return { columns, rows, size, cos, sin, coherence };
 }
 
 function describe(members: number[], tiles: Tiles, strength: Float64Array, angle: number) {
@@ -120,7 +125,8 @@ export function locateStripes(image: LuminanceImage, reach: number): StripedArea
         }
       }
     }
-    if (members.length < MIN_TILES) continue;
+    const coherence = members.reduce((sum, tile) => sum + tiles.coherence[tile]!, 0);
+    if (members.length < MIN_TILES || coherence < MIN_COHERENCE * members.length) continue;
     areas.push(describe(members, tiles, strength, Math.atan2(sumSin, sumCos) / 2));
   }
   return areas.sort((a, b) => b.score - a.score);

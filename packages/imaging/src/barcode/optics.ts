@@ -1,3 +1,5 @@
+import { zeros } from './signal';
+
 /** How bars look through a lens. Lengths are in modules. */
 export interface Optics {
   /** The blur's standard deviation. */
@@ -34,8 +36,8 @@ export function drawBars(
   count: number,
 ): Float64Array {
   const { blur, flatness, spread } = optics;
-  const dark = new Float64Array(count);
-  const settled = new Float64Array(count + 1);
+  const dark = zeros(count);
+  const settled = zeros(count + 1);
   const reach = REACH * blur * SAMPLES_PER_MODULE;
   const scale = STEPS / (blur * SAMPLES_PER_MODULE);
   for (let index = 0; index < edges.length; index++) {

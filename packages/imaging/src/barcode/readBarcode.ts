@@ -1,7 +1,8 @@
 import type { LuminanceImage } from '../luminance';
 import { locateStripes } from './locate';
-import { readScanline } from './readScanline';
+import { readBlurredLine, readSharpLine } from './readScanline';
 import { takeScanline, type Band, type Scanline } from './scanline';
+import { BOOK_LEAD, UPC_LEAD } from './search';
 
 const BANDS: Band[] = [
   { offset: 0, thickness: 0.15, slant: 0 },
@@ -35,8 +36,13 @@ function* scanlines(image: LuminanceImage): Generator<Scanline> {
 export function* readBarcodeInSteps(image: LuminanceImage): Generator<void, string | null> {
   const seen = new Set<string>();
   let otherProduct: string | null = null;
+  let lines = 0;
   for (const line of scanlines(image)) {
-    const verdict = readScanline(line);
+    let verdict = readSharpLine(line, otherProduct);
+    if (!otherProduct) {
+      verdict ??= readBlurredLine(line, BOOK_LEAD);
+      if (lines++ < 2) verdict ??= readBlurredLine(line, UPC_LEAD);
+    }
     if (verdict && verdict.confidence >= 1) {
       const { code, confidence } = verdict;
       if (confidence >= SURE || seen.has(code)) {

@@ -1,16 +1,27 @@
-export const clamp = (value: number, low: number, high: number): number =>
-  value < low ? low : value > high ? high : value;
+const SLAB = 1 << 14;
+let slab = new ArrayBuffer(0);
+let used = SLAB;
+
+/** A new array of zeros. Cutting them from a shared slab is several times faster than `new`. */
+export function zeros(length: number): Float64Array {
+  if (used + length > SLAB) {
+    slab = new ArrayBuffer(8 * Math.max(SLAB, length));
+    used = 0;
+  }
+  used += length;
+  return new Float64Array(slab, 8 * (used - length), length);
+}
 
 /** `totals[i]` is the sum of the first `i` values. */
 export function runningTotals(values: Float64Array): Float64Array {
-  const totals = new Float64Array(values.length + 1);
+  const totals = zeros(values.length + 1);
   for (let i = 0; i < values.length; i++) totals[i + 1] = totals[i]! + values[i]!;
   return totals;
 }
 
 function boxMean(values: Float64Array, radius: number): Float64Array {
   const length = values.length;
-  const means = new Float64Array(length);
+  const means = zeros(length);
   let sum = 0;
   let count = 0;
   for (; count < radius && count < length; count++) sum += values[count]!;
@@ -34,7 +45,7 @@ export function localMean(values: Float64Array, radius: number): Float64Array {
 }
 
 export function product(a: Float64Array, b: Float64Array): Float64Array {
-  const result = new Float64Array(a.length);
+  const result = zeros(a.length);
   for (let i = 0; i < a.length; i++) result[i] = a[i]! * b[i]!;
   return result;
 }
@@ -52,7 +63,7 @@ export function leastSquares(
   damping: number,
 ): number[] {
   const size = columns.length;
-  const rows = columns.map(() => new Float64Array(size + 1));
+  const rows = columns.map(() => zeros(size + 1));
   columns.forEach((column, i) => {
     for (let j = 0; j <= i; j++) rows[i]![j] = rows[j]![i] = dot(column, columns[j]!);
     rows[i]![i]! += damping;

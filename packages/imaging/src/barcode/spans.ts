@@ -1,6 +1,7 @@
+import { clamp } from '../edges/geometry';
 import { findBarEdges, type BarEdge } from './barEdges';
 import type { Scanline } from './scanline';
-import { clamp, localMean, runningTotals } from './signal';
+import { localMean, runningTotals } from './signal';
 import { MODULES } from './symbology';
 
 /** A stretch of a scanline with a quiet zone at each end. */
@@ -75,7 +76,7 @@ export function findSpans(line: Scanline, smoothing: number, count: number): Spa
         3.5 * (Math.min(0.7, -first.slope / typical) + Math.min(0.7, last.slope / typical)) -
         // No space inside a code is over 4 modules; a wider one leads to a price add-on.
         1.3 * clamp(widestSpace / module, 4, 10);
-      if (score > 0) spans.push({ start: first.at, end: last.at, edgeCount: j - i + 1, score });
+      if (score > 6) spans.push({ start: first.at, end: last.at, edgeCount: j - i + 1, score });
     }
   }
   return spans.sort((a, b) => b.score - a.score).slice(0, count);

@@ -1,5 +1,5 @@
 import { SAMPLES_PER_MODULE } from './optics';
-import { leastSquares } from './signal';
+import { leastSquares, zeros } from './signal';
 import { MODULES } from './symbology';
 
 /**
@@ -44,7 +44,7 @@ export function traceAlong(totals: Float64Array, warp: Warp): Float64Array {
   const [, line, bent, twisted, rippled] = TRACE_SHAPES;
   const aperture = Math.max(1, 0.75 * Math.abs(moduleSize(warp)));
   const last = totals.length - 1.001 - aperture;
-  const trace = new Float64Array(TRACE_LENGTH);
+  const trace = zeros(TRACE_LENGTH);
   for (let i = 0; i < TRACE_LENGTH; i++) {
     const at =
       centre +
