@@ -14,7 +14,7 @@ function detailsOf(item: AgendaItem, zone: string, t: TFunction<'calendar'>): st
     case 'billing':
       return [formatMoney(item.cost.price, item.cost.currency), t(`decisions.${item.decision}`)];
     case 'preorder':
-      return item.store ? [item.store] : [];
+      return [t('expected'), item.store].filter(Boolean);
     default: {
       const from = instantLabel(item.startsAt, zone, 'short');
       if (!item.endsAt) return [from];

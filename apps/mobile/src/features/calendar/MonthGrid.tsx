@@ -74,5 +74,6 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: space.xs,
     paddingTop: space.xs,
+    paddingHorizontal: space.lg,
   },
 });

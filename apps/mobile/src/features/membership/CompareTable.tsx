@@ -2,13 +2,16 @@ import { space } from '@bookbox/design';
 import { boxFigures, type BoxState } from '@bookbox/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRecordMap, useSettings } from '../../api/records';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
 import { themed } from '../../theme/palette';
 import { useBooks } from '../library/useBooks';
 import { COMPARE_ROWS, compareCells } from './compareRows';
+
+/** Four of these fit a 390-point phone. Where they do not, the table scrolls sideways. */
+const LEAST_COLUMN = 86;
 
 /** Each row's name sits above its cells, which leaves a phone's width to four boxes. */
 export function CompareTable({ boxes }: { boxes: readonly BoxState[] }): ReactElement {
@@ -20,72 +23,78 @@ export function CompareTable({ boxes }: { boxes: readonly BoxState[] }): ReactEl
     const figures = boxFigures(box, { books, review: reviews.get(id) }, settings);
     return { id, name, cells: compareCells(figures, t) };
   });
+  const width = columns.length * LEAST_COLUMN * useWindowDimensions().fontScale;
   const type = columns.length > 2 ? 'smallStrong' : 'strong';
   return (
-    <Panel flush role="table" aria-label={t('compare.title')}>
-      <View role="row" style={styles.row}>
-        {columns.map(({ id, name }) => (
-          <Txt
-            key={id}
-            role="columnheader"
-            type={type}
-            ink="accent"
-            numberOfLines={3}
-            style={styles.cell}
-          >
-            {name}
-          </Txt>
-        ))}
-      </View>
-      {COMPARE_ROWS.map((row) => (
-        <View key={row} role="row" style={[styles.row, styles.ruled]}>
-          <Txt role="rowheader" type="caption" style={styles.name}>
-            {t(`compare.rows.${row}`)}
-          </Txt>
-          {columns.map(
-            ({
-              id,
-              name,
-              cells: {
-                [row]: { value, detail },
-              },
-            }) => (
-              <View
+    <Panel flush>
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={[styles.scrolled, { width }]}>
+        <View role="table" aria-label={t('compare.title')} style={styles.cell}>
+          <View role="row" style={styles.row}>
+            {columns.map(({ id, name }) => (
+              <Txt
                 key={id}
-                accessible
-                role="cell"
-                aria-label={[
-                  name,
-                  t(`compare.rows.${row}`),
-                  ...(value ? [value, detail] : [t('compare.none')]),
-                ]
-                  .filter(Boolean)
-                  .join(', ')}
+                role="columnheader"
+                type={type}
+                ink="accent"
+                numberOfLines={3}
                 style={styles.cell}
               >
-                {value ? (
-                  <Txt type={type}>{value}</Txt>
-                ) : (
-                  <Txt type="small" ink="faint">
-                    {t('compare.none')}
-                  </Txt>
-                )}
-                {value && detail ? (
-                  <Txt type="small" ink="faint">
-                    {detail}
-                  </Txt>
-                ) : null}
-              </View>
-            ),
-          )}
+                {name}
+              </Txt>
+            ))}
+          </View>
+          {COMPARE_ROWS.map((row) => (
+            <View key={row} role="row" style={[styles.row, styles.ruled]}>
+              <Txt role="rowheader" type="caption" style={styles.name}>
+                {t(`compare.rows.${row}`)}
+              </Txt>
+              {columns.map(
+                ({
+                  id,
+                  name,
+                  cells: {
+                    [row]: { value, detail },
+                  },
+                }) => (
+                  <View
+                    key={id}
+                    accessible
+                    role="cell"
+                    aria-label={[
+                      name,
+                      t(`compare.rows.${row}`),
+                      ...(value ? [value, detail] : [t('compare.none')]),
+                    ]
+                      .filter(Boolean)
+                      .join(', ')}
+                    style={styles.cell}
+                  >
+                    {value ? (
+                      <Txt type={type}>{value}</Txt>
+                    ) : (
+                      <Txt type="small" ink="faint">
+                        {t('compare.none')}
+                      </Txt>
+                    )}
+                    {value && detail ? (
+                      <Txt type="small" ink="faint">
+                        {detail}
+                      </Txt>
+                    ) : null}
+                  </View>
+                ),
+              )}
+            </View>
+          ))}
         </View>
-      ))}
+      </ScrollView>
     </Panel>
   );
 }
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
+    scrolled: { flexGrow: 1 },
     row: {
       flexDirection: 'row',
       flexWrap: 'wrap',

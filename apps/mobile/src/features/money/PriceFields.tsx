@@ -28,7 +28,8 @@ export function PriceFields({ label, hint }: { label?: string; hint?: string }):
   const { t } = useTranslation('money');
   const form = useFormContext<{ cost: PriceValues }>();
   const values = useWatch({ control: form.control, name: 'cost' });
-  const currencyField = useController({ control: form.control, name: 'cost.currency' });
+  const { fieldState, formState } = useController({ control: form.control, name: 'cost.currency' });
+  const { isSubmitted } = formState;
   const asksForHome = useSettings().currency === null;
   const { currency } = values;
   const home = values.home ?? currency;
@@ -40,7 +41,7 @@ export function PriceFields({ label, hint }: { label?: string; hint?: string }):
     form.setValue(`cost.${field}`, code, { shouldDirty: true });
     form.setValue('cost.rate', '');
     form.setValue('cost.opened', null);
-    if (form.formState.isSubmitted) void form.trigger('cost');
+    if (isSubmitted) void form.trigger('cost');
   };
 
   return (
@@ -50,7 +51,7 @@ export function PriceFields({ label, hint }: { label?: string; hint?: string }):
         label={t('currency')}
         choices={CURRENCY_CHOICES}
         value={currency}
-        error={currencyField.fieldState.error?.message}
+        error={fieldState.error?.message}
         onChange={(code) => choose('currency', code)}
       />
       {asksForHome && currency && (
@@ -62,7 +63,7 @@ export function PriceFields({ label, hint }: { label?: string; hint?: string }):
           onChange={(code) => choose('home', code)}
         />
       )}
-      {currency && currency !== home && (
+      {currency && home && currency !== home && (
         <FormText
           name="cost.rate"
           label={t('rate.label', { from: currency, to: home })}

@@ -13,6 +13,7 @@ import {
 import {
   currencySchema,
   pricedSchema,
+  priceSchema,
   SETTINGS_ID,
   type Change,
   type Priced,
@@ -42,7 +43,11 @@ function readPrice(values: PriceValues, context: z.RefinementCtx): EnteredPrice 
   };
   const { data: currency, error } = currencySchema.safeParse(values.currency ?? '');
   refuse('currency', error?.issues[0]?.message);
-  if (!currency) return z.NEVER;
+  if (!currency) {
+    if (!values.price.trim())
+      refuse('price', priceSchema.safeParse(null).error?.issues[0]?.message);
+    return z.NEVER;
+  }
 
   const home = values.home ?? currency;
   const price = parsePrice(values.price, currency);
@@ -54,7 +59,7 @@ function readPrice(values: PriceValues, context: z.RefinementCtx): EnteredPrice 
   // An untouched rate stays as stored, even when it leads to an earlier home currency.
   const { opened } = values;
   const exchange =
-    opened?.priced.currency === currency && opened.rate === values.rate
+    opened?.priced.rate && opened.priced.currency === currency && opened.rate === values.rate
       ? opened.priced
       : { currency, rate: rate?.value ?? null, rateCurrency: rate ? home : null };
   return { priced: { ...exchange, price: price.value }, home };

@@ -13,7 +13,13 @@ import { FormPage } from '../../components/FormPage';
 import { readClock } from '../../state/clock';
 import { showToast } from '../../state/toasts';
 import { PreorderFields } from './PreorderFields';
-import { preorderChanges, preorderFormSchema, preorderToForm } from './preorderForm';
+import {
+  preorderChanges,
+  preorderFormSchema,
+  preorderToForm,
+  type PreorderInput,
+  type PreorderValues,
+} from './preorderForm';
 import { useOwnedEditions } from './usePreorders';
 
 interface Props {
@@ -29,7 +35,10 @@ export function PreorderEditor({ entry, status }: Props): ReactElement {
   const [defaultValues] = useState(() =>
     preorderToForm(entry, { status, today: today(readClock()) }, readSettings()),
   );
-  const form = useForm({ resolver: zodResolver(preorderFormSchema), defaultValues });
+  const form = useForm<PreorderInput, unknown, PreorderValues>({
+    resolver: zodResolver(preorderFormSchema),
+    defaultValues,
+  });
   const [question, setQuestion] = useState<'delete' | 'addCopy'>();
   const { editionId } = ids;
   const isOwned = useOwnedEditions().has(editionId);

@@ -8,7 +8,7 @@ export const calendar = {
   kinds: {
     deadline: 'Skip deadline',
     billing: 'Billing day',
-    preorder: 'Preorder ships',
+    preorder: 'Preorder',
     drop: 'Drop',
     warehouse_sale: 'Sale',
   },
@@ -27,10 +27,11 @@ export const calendar = {
   decisions: {
     undecided: 'Undecided',
     keep: 'Keep',
-    skip: 'Skipped, no charge',
+    skip: 'Skipped',
     sell: 'Sell on',
     not_shipped: 'Not shipped',
   },
+  expected: 'Expected to ship',
   between: '{{from}} to {{to}}',
   freeDay: 'Nothing on this day',
   nextDay: 'Go to {{date}}',

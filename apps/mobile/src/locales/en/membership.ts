@@ -5,7 +5,7 @@ export const membership = {
     ended: 'Your membership ended on {{date}}',
     none: 'You are not a member',
   },
-  restIsFree: 'Membership adds Review and Compare. Everything else is free.',
+  restIsFree: 'Everything but Review and Compare is free.',
   adds: 'What it adds',
   noPayment: 'This server grants membership for trying it out. No payment is taken.',
   byOperator:
