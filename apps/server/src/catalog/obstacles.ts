@@ -1,4 +1,4 @@
-import { nameKey, readIsbn, rebasePlanEdit } from '@bookbox/rules';
+import { findNamesake, readIsbn, rebasePlanEdit } from '@bookbox/rules';
 import type { ProposedChange, SharedKind } from '@bookbox/schemas';
 import type { RecordStore } from '../records/store';
 
@@ -14,10 +14,7 @@ export function obstacleTo(store: RecordStore, change: ProposedChange): string |
 
   switch (change.type) {
     case 'box': {
-      const key = nameKey(change.box.name);
-      const twin = store
-        .list(null, 'boxes')
-        .find(({ id, name }) => id !== change.corrects && nameKey(name) === key);
+      const twin = findNamesake(store.list(null, 'boxes'), change.box.name, change.corrects);
       if (twin) return `${twin.name} is already in the catalog.`;
       return lacks('boxes', change.corrects) ? GONE : null;
     }

@@ -1,3 +1,4 @@
+export * from './boxNames';
 export * from './forms';
 export * from './planEdits';
 export * from './reveals';

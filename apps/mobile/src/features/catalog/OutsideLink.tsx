@@ -1,3 +1,4 @@
+import { hostOf } from '@bookbox/rules';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { Txt } from '../../components/Txt';
 import { openOutside } from '../../platform/outside';
 import { showToast } from '../../state/toasts';
 
-/** Shows its address, since other collectors wrote it. */
+/** Names the site it leads to, since other collectors wrote it. */
 export function OutsideLink({ url }: { url: string }): ReactElement {
   const { t } = useTranslation('catalog');
   async function open(): Promise<void> {
@@ -19,8 +20,8 @@ export function OutsideLink({ url }: { url: string }): ReactElement {
     <Touch role="link" onPress={() => void open()} style={styles.link}>
       <Inline>
         <Glyph icon={ExternalLink} ink="accent" size={16} />
-        <Txt type="small" ink="accent" numberOfLines={2}>
-          {url.replace(/^https:\/\//i, '')}
+        <Txt type="small" ink="accent">
+          {hostOf(url)}
         </Txt>
       </Inline>
     </Touch>

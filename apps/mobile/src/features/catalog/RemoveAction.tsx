@@ -22,7 +22,7 @@ export function RemoveAction({ removal }: Props): ReactElement {
   async function remove(): Promise<void> {
     setAsking(false);
     // Otherwise leaving would ask about corrections to what is being removed.
-    reset(undefined, { keepValues: true });
+    reset();
     if (await propose({ change: removal })) navigation.goBack();
   }
   return (

@@ -30,7 +30,8 @@ export function proposalFacts(change: ProposedChange, zone: string): Facts {
       const { boxId, month, kind, label, artists, spoiler } = change.reveal;
       return [
         [t('catalog:fields.box'), `${boxName(boxId)} · ${monthLabel(month)}`],
-        [t(`community:reveals.kinds.${kind}`), t(`community:reveals.labels.${label}`)],
+        [t('community:reveals.fields.kind'), t(`community:reveals.kinds.${kind}`)],
+        [t('community:reveals.fields.label'), t(`community:reveals.labels.${label}`)],
         [t('community:reveals.fields.spoiler'), t(spoiler ? 'catalog:yes' : 'catalog:no')],
         ...(['author', 'edges', 'endpapers'] as const).map((field): Facts[number] => [
           t(`community:reveals.fields.${field}`),

@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Column } from '../../components/Flex';
 import { Glyph } from '../../components/Glyph';
 import { Panel } from '../../components/Panel';
+import { ToastStack } from '../../components/ToastStack';
 import { Txt } from '../../components/Txt';
 import { themed } from '../../theme/palette';
 
@@ -30,6 +31,7 @@ export function DoorPage({ children }: PropsWithChildren): ReactElement {
             </Column>
             {children}
           </ScrollView>
+          <ToastStack />
         </KeyboardAvoidingView>
       ) : null}
     </SafeAreaView>

@@ -47,7 +47,7 @@ export const community = {
     watch: 'Watch',
     watching: 'Watching',
     watchNamed: 'Watch {{name}}',
-    alert: 'You get an alert an hour before it starts.',
+    alert: 'Watch one to get an alert an hour before it starts.',
     fields: {
       name: 'Name',
       kind: 'Kind',
@@ -86,6 +86,7 @@ export const community = {
     removed: 'Deleted {{name}}.',
     fields: {
       box: 'Box',
+      pickBox: 'Pick a box',
       unlisted: 'Not in the catalog',
       name: 'Name of the box',
       position: 'Place in line (optional)',

@@ -1,4 +1,4 @@
-import { findByName, optionalLinkSchema } from '@bookbox/rules';
+import { findNamesake, optionalLinkSchema } from '@bookbox/rules';
 import { boxDetailsSchema } from '@bookbox/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -46,10 +46,7 @@ export function BoxFormScreen({
     source,
     ...terms
   }: z.output<typeof formSchema>): Draft | null {
-    const twin = findByName(
-      readRecords('boxes').filter(({ id }) => id !== corrects),
-      name,
-    );
+    const twin = findNamesake(readRecords('boxes'), name, corrects);
     if (twin) {
       form.setError(
         'name',

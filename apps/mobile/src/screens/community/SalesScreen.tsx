@@ -10,6 +10,7 @@ import { Blank } from '../../components/Blank';
 import { Page } from '../../components/Page';
 import { PageList } from '../../components/PageList';
 import { SaleCard } from '../../features/sales/SaleCard';
+import { WatchNotice } from '../../features/sales/WatchNotice';
 import { useClock } from '../../state/clock';
 
 export function SalesScreen({
@@ -28,6 +29,7 @@ export function SalesScreen({
       fill
       title={t('sales.title')}
       caption={t('sales.caption')}
+      footer={sales.length > 0 && <WatchNotice />}
       actions={<IconAction icon={Plus} {...propose} />}
     >
       <PageList

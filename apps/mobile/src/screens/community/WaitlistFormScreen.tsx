@@ -32,7 +32,7 @@ export function WaitlistFormScreen({
   if (id && !entry) return <GonePage title={t('waitlists.edit')} />;
 
   async function remove({ id, ...fields }: Waitlist): Promise<void> {
-    form.reset(undefined, { keepValues: true });
+    form.reset();
     if (!(await saveChanges([{ op: 'delete', kind: 'waitlists', id }]))) return;
     showToast({
       text: t('waitlists.removed', { name: fields.name }),
