@@ -27,7 +27,7 @@ for (const platform of ['ios', 'android']) {
   run(process.execPath, [
     inApp('node_modules/react-native/cli.js'),
     ...['bundle', '--platform', platform, '--entry-file', 'index.js', '--bundle-output', source],
-    ...['--dev', 'false', '--minify', 'false'],
+    ...['--dev', 'false', '--minify', 'false', '--assets-dest', `dist/${platform}-assets`],
     ...process.argv.slice(2),
   ]);
   run(inApp(`node_modules/hermes-compiler/hermesc/${compiler}`), [

@@ -10,4 +10,8 @@ export const serverAddressSchema = z
   .transform((url) => url.replace(/([^/])(\/app(\/.*)?|\/+)$/, '$1'))
   .refine((url) => /^https?:\/\/([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?$/.test(url), {
     error: () => t('session:serverInvalid'),
+  })
+  // A release build's system blocks plain http, which would only look like a lost connection.
+  .refine((url) => __DEV__ || !url.startsWith('http://'), {
+    error: () => t('session:serverInsecure'),
   });

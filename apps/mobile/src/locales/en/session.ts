@@ -6,6 +6,7 @@ export const session = {
   server: 'Server address',
   serverHint: 'Where your Book Box is hosted, such as books.example.com',
   serverInvalid: 'Enter an address such as books.example.com',
+  serverInsecure: 'The app connects only over https. Enter the server’s https address.',
   sendCode: 'Send code',
   codeTitle: 'Check your e-mail',
   code: 'Six-digit code',
