@@ -96,3 +96,17 @@ test.each(['', 'ada', 'ada@example.com\r\nBcc: x@example.com', 'a@example.com,b@
     expect(mail).toEqual([]);
   },
 );
+
+test.each(['sign_in_codes', 'users', 'device_sessions'])(
+  'a commit to %s that fails is reported as the server’s failure',
+  async (table) => {
+    const { ask, verify, codeFor, services } = start();
+    // A deferred foreign key fails at the commit, as a full disk does.
+    services.db.$client.exec(`
+      create table doomed (id text references users (id) deferrable initially deferred);
+      create trigger doom after insert on ${table} begin insert into doomed values ('none'); end`);
+    const asked = await ask();
+    const reply = table === 'sign_in_codes' ? asked : await verify(codeFor(email));
+    expect(reply.status).toBe(500);
+  },
+);

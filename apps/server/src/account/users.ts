@@ -23,10 +23,18 @@ export function findUserByEmail({ db }: Services, email: string): UserRow | unde
 }
 
 export function findOrCreateUser(services: Services, email: string): UserRow {
-  const user = { id: randomUUID(), email, createdAt: new Date(services.now()).toISOString() };
-  return (
-    findUserByEmail(services, email) ?? services.db.insert(users).values(user).returning().get()
-  );
+  const known = findUserByEmail(services, email);
+  if (known) return known;
+  const createdAt = new Date(services.now()).toISOString();
+  const user: UserRow = {
+    id: randomUUID(),
+    email,
+    role: 'collector',
+    memberUntil: null,
+    createdAt,
+  };
+  services.db.insert(users).values(user).run();
+  return user;
 }
 
 export function setStanding(

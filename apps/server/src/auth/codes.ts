@@ -30,11 +30,11 @@ export async function sendSignInCode(services: Services, email: string): Promise
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const hash = seal(secret, 'code', email, code);
-  const { id } = db
+  // Not RETURNING with get(), where the driver drops the error of a commit that fails.
+  const { lastInsertRowid } = db
     .insert(signInCodes)
     .values({ email, hash, sentAt: now, triesLeft: limits.triesPerCode })
-    .returning({ id: signInCodes.id })
-    .get();
+    .run();
 
   try {
     await mailer.send({
@@ -44,7 +44,9 @@ export async function sendSignInCode(services: Services, email: string): Promise
     });
   } catch (error) {
     // A code that never left neither replaces the last one nor counts towards the limit.
-    db.delete(signInCodes).where(eq(signInCodes.id, id)).run();
+    db.delete(signInCodes)
+      .where(eq(signInCodes.id, Number(lastInsertRowid)))
+      .run();
     log.error({ error: loggable(error) }, 'mail was not sent');
     throw new Refusal(503, 'mail_failed', 'The code could not be sent. Try again in a moment.');
   }

@@ -26,8 +26,9 @@ function readRefreshToken(secret: Uint8Array, token: string) {
 }
 
 export function startSession({ db, now }: Services, userId: string): DeviceSession {
-  const session = { id: randomUUID(), userId, rotatedAt: now() };
-  return db.insert(deviceSessions).values(session).returning().get();
+  const session = { id: randomUUID(), userId, generation: 0, rotatedAt: now() };
+  db.insert(deviceSessions).values(session).run();
+  return session;
 }
 
 /**
