@@ -32,6 +32,8 @@ export default defineConfig(({ mode }) => ({
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  // The "worklet" directives matter only on a phone.
+  worker: { rolldownOptions: { checks: { moduleLevelDirective: false } } },
   build: {
     outDir: 'dist/web',
     chunkSizeWarningLimit: 3000,

@@ -9,3 +9,4 @@ export * from './reminders';
 export * from './time/calendar';
 export * from './time/zones';
 export * from './skips';
+export * from './photos/photoSets';

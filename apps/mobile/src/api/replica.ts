@@ -23,7 +23,7 @@ export function currentReplica(): Replica | undefined {
 }
 
 /** From 1 to 30 seconds, spread out so that devices do not all return to a server at once. */
-function backoff(failures: number): number {
+export function backoff(failures: number): number {
   return Math.min(30_000, 1000 * 2 ** (failures - 1)) * (0.75 + Math.random() / 4);
 }
 

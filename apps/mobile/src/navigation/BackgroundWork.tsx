@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
+import { runPhotoUpkeep } from '../api/photos/upkeep';
 import { useReminders } from '../features/reminders/useReminders';
 import { runClock } from '../state/clock';
 
 /** What runs for as long as someone is signed in, whichever screen is showing. */
 export function BackgroundWork(): null {
   useEffect(runClock, []);
+  useEffect(runPhotoUpkeep, []);
   useReminders();
   return null;
 }

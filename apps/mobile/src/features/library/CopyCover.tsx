@@ -1,6 +1,7 @@
 import type { Book } from '@bookbox/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCoverUri } from '../photos/useCopyPhotos';
 import { BookCover, type BookCoverProps } from './BookCover';
 import { titleLabel } from './bookLabels';
 
@@ -10,5 +11,6 @@ export function CopyCover({
   ...cover
 }: { book: Book } & Omit<BookCoverProps, 'title'>): ReactElement {
   const { t } = useTranslation('library');
-  return <BookCover {...cover} title={titleLabel(book.edition, t)} />;
+  const imageUri = useCoverUri(book.copy.id);
+  return <BookCover imageUri={imageUri} {...cover} title={titleLabel(book.edition, t)} />;
 }

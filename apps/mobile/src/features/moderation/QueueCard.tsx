@@ -7,6 +7,7 @@ import { Action } from '../../components/Action';
 import { Inline } from '../../components/Flex';
 import { Panel } from '../../components/Panel';
 import { showToast } from '../../state/toasts';
+import { PhotoForReview } from '../photos/PhotoForReview';
 import { ProposalDetails } from './ProposalDetails';
 import { RejectSheet } from './RejectSheet';
 
@@ -21,6 +22,7 @@ export function QueueCard({ item }: { item: QueueItem }): ReactElement {
   return (
     <Panel testID="queue-item">
       {item.kind === 'proposal' && <ProposalDetails item={item} />}
+      {item.kind === 'photo' && <PhotoForReview item={item} />}
       <Inline>
         <Action
           grow

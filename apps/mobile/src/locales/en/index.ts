@@ -1,4 +1,6 @@
 export { common } from './common';
+export { camera } from './camera';
+export { photos } from './photos';
 export { money } from './money';
 export { session } from './session';
 export { policy } from './policy';

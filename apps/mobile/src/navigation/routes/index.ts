@@ -2,6 +2,7 @@ import { communityRoutes } from './community';
 import { libraryRoutes } from './library';
 import { membershipRoutes } from './membership';
 import { skipRoutes } from './skips';
+import { photoRoutes } from './photos';
 import { spendingRoutes } from './spending';
 import { reminderRoutes } from './reminders';
 
@@ -11,6 +12,7 @@ export const stackRoutes = {
   ...communityRoutes,
   ...libraryRoutes,
   ...membershipRoutes,
+  ...photoRoutes,
   ...spendingRoutes,
   ...reminderRoutes,
 };

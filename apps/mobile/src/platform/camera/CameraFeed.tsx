@@ -9,6 +9,7 @@ import {
 import type { CameraFeedProps, CameraState, ViewSize } from './types';
 import { useFrames } from './useFrames';
 import { useLatest } from './useLatest';
+import { useStills } from './useStills';
 import { useSystemReader } from './useSystemReader';
 
 /** The back camera's preview, covering its parent. It asks for permission when first shown. */
@@ -43,9 +44,10 @@ export function CameraFeed(props: CameraFeedProps): ReactElement | null {
       onSystemBarcode?.(code.value);
     }
   });
+  const stills = useStills(props.shutter, view);
   const outputs = useMemo(
-    () => (systemReader ? [frameOutput, systemReader] : [frameOutput]),
-    [frameOutput, systemReader],
+    () => [frameOutput, systemReader, stills].filter((output) => output !== null),
+    [frameOutput, systemReader, stills],
   );
 
   let status: CameraState['status'] = session;

@@ -1,7 +1,21 @@
-import { useEffect, useRef, useState, type MouseEvent, type ReactElement } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type MouseEvent,
+  type ReactElement,
+} from 'react';
 import type { CameraFeedProps } from './types';
 import { useLatest } from './useLatest';
-import { applyControl, cameraProblem, hasTorch, openStream, pumpFrames } from './videoStream';
+import {
+  applyControl,
+  cameraProblem,
+  hasTorch,
+  openStream,
+  pumpFrames,
+  takeStill,
+} from './videoStream';
 
 const COVER = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
 
@@ -44,6 +58,8 @@ export function CameraFeed(props: CameraFeedProps): ReactElement {
   useEffect(() => {
     if (track && hasTorch(track)) applyControl(track, { torch });
   }, [track, torch]);
+
+  useImperativeHandle(props.shutter, () => ({ take: async () => takeStill(video.current!) }), []);
 
   const focus = ({ currentTarget, nativeEvent }: MouseEvent<HTMLVideoElement>): void => {
     const x = nativeEvent.offsetX / currentTarget.clientWidth;

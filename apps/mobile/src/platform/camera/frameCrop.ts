@@ -1,6 +1,8 @@
 import type { PixelRect } from '@bookbox/imaging';
 import type { ViewRegion, ViewSize } from './types';
 
+export const WHOLE_VIEW: ViewRegion = { x: 0, y: 0, width: 1, height: 1 };
+
 /** The pixels of an upright frame behind a region of a preview that the frame covers. */
 export function frameCrop(frame: ViewSize, view: ViewSize, region: ViewRegion): PixelRect {
   'worklet';

@@ -1,4 +1,5 @@
-import type { LuminanceImage } from '@bookbox/imaging';
+import type { LuminanceImage, Pixels } from '@bookbox/imaging';
+import type { Ref } from 'react';
 
 export interface ViewSize {
   width: number;
@@ -28,11 +29,17 @@ export interface FrameRequest {
   onFrame(image: LuminanceImage): void | Promise<void>;
 }
 
+export interface Shutter {
+  /** What the preview shows, upright and in colour. Call it only once the camera is ready. */
+  take(): Promise<Pixels>;
+}
+
 export interface CameraFeedProps {
   /** False releases the camera, as when another screen is on top. */
   active: boolean;
   torch?: boolean;
   frames?: FrameRequest;
+  shutter?: Ref<Shutter>;
   /** EAN-13 and UPC-A codes inside the frames' region, from iOS's own reader. */
   onSystemBarcode?(digits: string): void;
   onState(state: CameraState): void;

@@ -1,6 +1,8 @@
-import { luminanceFromRgba } from '@bookbox/imaging';
-import { frameCrop } from './frameCrop';
-import type { CameraProblem, FrameRequest } from './types';
+import { luminanceFromRgba, type PixelRect, type Pixels } from '@bookbox/imaging';
+import { draw, drawnPixels } from '../photos/canvas.web';
+import { STILL_SIDE } from '../photos/types';
+import { frameCrop, WHOLE_VIEW } from './frameCrop';
+import type { CameraProblem, FrameRequest, ViewRegion } from './types';
 
 /** Image Capture controls, which the DOM typings lack. */
 interface Control {
@@ -30,6 +32,18 @@ export function applyControl(track: MediaStreamTrack, control: Control): void {
   track.applyConstraints({ advanced: [control as MediaTrackConstraintSet] }).catch(() => {});
 }
 
+function shownPart(video: HTMLVideoElement, region: ViewRegion): PixelRect {
+  return frameCrop(
+    { width: video.videoWidth, height: video.videoHeight },
+    { width: video.clientWidth, height: video.clientHeight },
+    region,
+  );
+}
+
+export function takeStill(video: HTMLVideoElement): Pixels {
+  return drawnPixels(draw(video, shownPart(video, WHOLE_VIEW), STILL_SIDE));
+}
+
 /** Hands over each new video frame that arrives after the rest, until stopped. */
 export function pumpFrames(
   video: HTMLVideoElement,
@@ -40,11 +54,7 @@ export function pumpFrames(
   let dueAt = 0;
 
   const take = async (request: FrameRequest): Promise<void> => {
-    const { x, y, width, height } = frameCrop(
-      { width: video.videoWidth, height: video.videoHeight },
-      { width: video.clientWidth, height: video.clientHeight },
-      request.region,
-    );
+    const { x, y, width, height } = shownPart(video, request.region);
     const scale = Math.min(1, request.maxSide / Math.max(width, height));
     canvas.width = Math.ceil(width * scale);
     canvas.height = Math.ceil(height * scale);

@@ -21,6 +21,7 @@ import { CopySummary } from '../../features/library/copy/CopySummary';
 import { DeleteCopy } from '../../features/library/copy/DeleteCopy';
 import { OtherCopies } from '../../features/library/copy/OtherCopies';
 import { ShelfPicker } from '../../features/library/ShelfPicker';
+import { CopyPhotos } from '../../features/photos/copy/CopyPhotos';
 
 export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
   const { t } = useTranslation('library');
@@ -56,6 +57,7 @@ export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
           <Action label={t('imported.claim')} onPress={() => save({ owned: true })} />
         </Notice>
       )}
+      <CopyPhotos copyId={id} />
       <Part title={t('shelves.title')}>
         <ShelfPicker value={copy.shelfIds} onChange={(shelfIds) => save({ shelfIds })} />
       </Part>

@@ -13,8 +13,8 @@ jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-keychain', () => require('./keychain'));
 jest.mock('../../../src/platform/notifier', () => require('./notifier'));
 jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
-jest.mock('react-native-blob-util', () => ({
-  fs: { dirs: { CacheDir: '/My Cache' }, writeFile: jest.fn(), unlink: jest.fn() },
-}));
+jest.mock('react-native-blob-util', () => ({ fs: require('./blobUtil').fs }));
+jest.mock('react-native-nitro-image', () => require('./nitroImage'));
+jest.mock('react-native-vision-camera', () => require('./visionCamera'));
 require('../../../node_modules/@react-native-documents/picker/jest/build/jest/setup');
 require('../../../src/locales/i18n');
