@@ -4,7 +4,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['<rootDir>/tests/integration/support/setup.js'],
   transformIgnorePatterns: [
-    'node_modules/(?!\\.pnpm|(jest-)?react-native|@react-native|@react-navigation|@shopify|uuid|standard-navigation)',
+    'node_modules/(?!\\.pnpm|(jest-)?react-native|@react-native|@react-navigation|@shopify|@zxing|uuid|standard-navigation)',
   ],
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':
