@@ -3,6 +3,8 @@ import type { TFunction } from 'i18next';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { saveChanges } from '../../api/records';
+import { Action } from '../../components/Action';
 import { Notice } from '../../components/Notice';
 import { Txt } from '../../components/Txt';
 import { BookLine } from './BookLine';
@@ -39,12 +41,24 @@ export function DuplicateWarning({
   }, [headline]);
   if (!headline) return null;
 
-  const tone = duplicateVerdict(matches)?.kind === 'owned' ? 'caution' : 'note';
+  const isOwned = duplicateVerdict(matches)?.kind === 'owned';
+  // Claiming the imported row keeps its shelves, where saving would list the book twice.
+  const claimable = isOwned ? undefined : matches.find(({ reason }) => reason === 'same_isbn');
   return (
-    <Notice tone={tone} title={headline} testID="duplicate-warning">
+    <Notice tone={isOwned ? 'caution' : 'note'} title={headline} testID="duplicate-warning">
       {matches.slice(0, MOST_LISTED).map((match) => (
         <BookLine key={match.copy.id} book={match} note={matchNote(match, t)} />
       ))}
+      {claimable && (
+        <Action
+          label={t('imported.claim')}
+          onPress={() =>
+            void saveChanges([
+              { op: 'put', kind: 'copies', id: claimable.copy.id, fields: { owned: true } },
+            ])
+          }
+        />
+      )}
       {matches.length > MOST_LISTED && (
         <Txt type="small">{t('duplicate.more', { count: matches.length - MOST_LISTED })}</Txt>
       )}

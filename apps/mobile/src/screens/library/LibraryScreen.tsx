@@ -1,7 +1,8 @@
 import { space } from '@bookbox/design';
+import type { Book } from '@bookbox/rules';
 import { useNavigation } from '@react-navigation/native';
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../components/Blank';
@@ -9,8 +10,6 @@ import { Column } from '../../components/Flex';
 import { Page } from '../../components/Page';
 import { AddActions } from '../../features/library/browse/AddActions';
 import { BookList } from '../../features/library/browse/BookList';
-import { FilterChips } from '../../features/library/browse/FilterChips';
-import { LibraryLinks } from '../../features/library/browse/LibraryLinks';
 import { SearchRow } from '../../features/library/browse/SearchRow';
 import { SelectionBar } from '../../features/library/browse/SelectionBar';
 import { useSelection } from '../../features/library/browse/useSelection';
@@ -18,11 +17,15 @@ import { useShownBooks } from '../../features/library/browse/useShownBooks';
 import { useBooks } from '../../features/library/useBooks';
 import { RestWhileHidden } from '../../platform/RestWhileHidden';
 
+const NOT_YET: readonly Book[] = [];
+
 function LibraryPage(): ReactElement {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const all = useBooks();
-  const shown = useShownBooks(all);
+  // The page opens at once, and thousands of books are sorted into it just after.
+  const listed = useDeferredValue(all, NOT_YET);
+  const shown = useShownBooks(listed);
   const selection = useSelection();
   const open = useCallback((id: string) => navigation.navigate('Copy', { id }), [navigation]);
 
@@ -44,7 +47,7 @@ function LibraryPage(): ReactElement {
       fill
       title={t('title')}
       caption={
-        shown.books.length === all.length
+        shown.books.length === listed.length
           ? total
           : t('booksShown', { shown: shown.books.length, total })
       }
@@ -54,18 +57,15 @@ function LibraryPage(): ReactElement {
       <View style={styles.search}>
         <SearchRow />
       </View>
-      <BookList
-        books={shown.books}
-        selection={selection.ids}
-        onPress={selection.ids ? selection.toggle : open}
-        onLongPress={selection.toggle}
-        header={
-          <>
-            <FilterChips shown={shown} />
-            <LibraryLinks shelfId={shown.filter.shelfId} onSelect={selection.start} />
-          </>
-        }
-      />
+      {listed.length > 0 && (
+        <BookList
+          shown={shown}
+          selection={selection.ids}
+          onPress={selection.ids ? selection.toggle : open}
+          onLongPress={selection.toggle}
+          onSelect={selection.start}
+        />
+      )}
     </Page>
   );
 }

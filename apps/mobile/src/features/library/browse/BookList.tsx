@@ -2,20 +2,23 @@ import { space } from '@bookbox/design';
 import { type Book, NO_FILTER } from '@bookbox/rules';
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Blank } from '../../../components/Blank';
 import { PageList } from '../../../components/PageList';
 import { BookItem, ITEM_INSET } from './BookItem';
 import { useBookFilter, useBookView } from './browseState';
+import { FilterChips } from './FilterChips';
+import { LibraryLinks } from './LibraryLinks';
+import type { ShownBooks } from './useShownBooks';
 
 interface Props {
-  books: readonly Book[];
-  header: ReactElement;
+  shown: ShownBooks;
   selection: ReadonlySet<string> | undefined;
   onPress(copyId: string): void;
   onLongPress(copyId: string): void;
+  onSelect(): void;
 }
 
 const TILE_WIDTH = 190;
@@ -24,14 +27,26 @@ const MOST_COLUMNS = 4;
 // Keyed by place, a search redraws the few cells in view instead of replacing them.
 const placeOf = (_book: Book, index: number): string => String(index);
 
-export function BookList({ books, header, selection, onPress, onLongPress }: Props): ReactElement {
+export const BookList = memo(function BookList({
+  shown,
+  selection,
+  onPress,
+  onLongPress,
+  onSelect,
+}: Props): ReactElement {
   const { t } = useTranslation('library');
   const { isGrid, order } = useBookView();
-  const filter = useBookFilter();
+  const {
+    books,
+    filter: { search, badges, shelfId, seriesId },
+  } = shown;
   const { width } = useWindowDimensions();
   const columns = isGrid ? Math.min(Math.max(Math.floor(width / TILE_WIDTH), 2), MOST_COLUMNS) : 1;
   const list = useRef<FlashListRef<Book>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter, order]);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [search, badges, shelfId, seriesId, order],
+  );
 
   const renderItem = useCallback(
     ({ item }: { item: Book }) => (
@@ -56,7 +71,12 @@ export function BookList({ books, header, selection, onPress, onLongPress }: Pro
       ItemSeparatorComponent={null}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          <FilterChips shown={shown} />
+          <LibraryLinks shelfId={shelfId} onSelect={onSelect} />
+        </>
+      }
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
         <Blank
@@ -69,7 +89,7 @@ export function BookList({ books, header, selection, onPress, onLongPress }: Pro
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.page - ITEM_INSET, paddingBottom: space.xxl },

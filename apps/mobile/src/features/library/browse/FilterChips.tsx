@@ -1,5 +1,5 @@
 import { space } from '@bookbox/design';
-import { BADGE_KINDS, type BadgeKind, type BookFilter, type FilteredBooks } from '@bookbox/rules';
+import { BADGE_KINDS, type BadgeKind } from '@bookbox/rules';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -7,6 +7,7 @@ import { FilterChip } from '../../../components/FilterChip';
 import { BADGE_LOOKS } from '../badges/badgeLooks';
 import { useBookFilter } from './browseState';
 import { GroupChip } from './GroupChip';
+import type { ShownBooks } from './useShownBooks';
 
 const BadgeChip = memo(function BadgeChip({
   kind,
@@ -28,11 +29,7 @@ const BadgeChip = memo(function BadgeChip({
 });
 
 /** Badges, a shelf and a series, which narrow the list together. */
-export function FilterChips({
-  shown,
-}: {
-  shown: FilteredBooks & { filter: BookFilter };
-}): ReactElement {
+export function FilterChips({ shown }: { shown: ShownBooks }): ReactElement {
   const { badges, shelfId, seriesId } = shown.filter;
   const groups = (
     <>

@@ -6,9 +6,13 @@ import {
   prepareSearch,
   sortBooks,
 } from '@bookbox/rules';
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useRecordMap } from '../../../api/records';
 import { useBookFilter, useBookView } from './browseState';
+
+export interface ShownBooks extends FilteredBooks {
+  filter: BookFilter;
+}
 
 const PREPARED_AT_ONCE = 500;
 
@@ -26,8 +30,11 @@ function usePreparedSearch(books: readonly Book[]): void {
 }
 
 /** The books that pass the filter, in order. A shelf or series that is gone filters nothing. */
-export function useShownBooks(all: readonly Book[]): FilteredBooks & { filter: BookFilter } {
+export function useShownBooks(all: readonly Book[]): ShownBooks {
+  // A keystroke is drawn first, and the list follows unless another one overtakes it.
+  const search = useDeferredValue(useBookFilter((filter) => filter.search));
   const chosen = useBookFilter();
+  const { badges } = chosen;
   const shelves = useRecordMap('shelves');
   const series = useRecordMap('series');
   const shelfId = shelves.get(chosen.shelfId ?? '')?.id ?? null;
@@ -36,8 +43,8 @@ export function useShownBooks(all: readonly Book[]): FilteredBooks & { filter: B
   const sorted = useMemo(() => sortBooks(all, order), [all, order]);
   usePreparedSearch(all);
   return useMemo(() => {
-    const filter = { ...chosen, shelfId, seriesId };
+    const filter = { search, badges, shelfId, seriesId };
     const found = filterBooks(sorted, filter, series);
     return { ...found, filter, books: seriesId ? sortBooks(found.books, 'series') : found.books };
-  }, [sorted, chosen, shelfId, seriesId, series]);
+  }, [sorted, search, badges, shelfId, seriesId, series]);
 }
