@@ -33,14 +33,14 @@ export function paysForLabel(cycle: Cycle, policy: SkipPolicy): string | undefin
 }
 
 export function skipsLeftLabel(policy: SkipPolicy, { year, row }: SkipsLeft): string {
-  const limit = policy.maxSkipsPerYear;
+  const limit = policy.maxSkipsPerYear ?? 0;
   if (policy.method === 'none') return t('skipsLeft.none');
   if (year !== null)
     return row === null
       ? t('skipsLeft.year', { left: year, limit })
       : t('skipsLeft.both', { left: year, limit, row });
   if (row !== null) return t('skipsLeft.row', { left: row });
-  if (limit === undefined) return t('skipsLeft.unknown');
+  if (policy.maxSkipsPerYear === undefined) return t('skipsLeft.unknown');
   return t(
     policy.maxSkipsInRow === null && !policy.cancelAfterSkips
       ? 'skipsLeft.unlimited'
@@ -50,7 +50,7 @@ export function skipsLeftLabel(policy: SkipPolicy, { year, row }: SkipsLeft): st
 
 export function blockReasons({ noSkipUntil }: SkipPolicy, blocks: readonly SkipBlock[]): string {
   return blocks
-    .map((block) => t(`block.${block}`, { date: noSkipUntil && dateLabel(noSkipUntil) }))
+    .map((block) => t(`block.${block}`, { date: noSkipUntil ? dateLabel(noSkipUntil) : '' }))
     .join(' ');
 }
 
@@ -74,7 +74,7 @@ export function monthsLabel(cycles: readonly Cycle[]): string {
   );
   const last = names.pop() ?? '';
   if (cycles.length > MOST_MONTHS_NAMED)
-    return t('flow.span', { count: cycles.length, first: names[0], last });
+    return t('flow.span', { count: cycles.length, first: names[0] ?? '', last });
   return names.length > 0 ? t('flow.and', { list: names.join(', '), last }) : last;
 }
 

@@ -37,7 +37,7 @@ export function NewSubscriptionForm({ plan, name }: Props): ReactElement {
   const { t } = useTranslation('subscription');
   const navigation = useNavigation();
   const settings = useSettings();
-  const [id] = useState(newId);
+  const [id] = useState(() => newId());
   const catalog = plan?.policy ?? {};
   const form = useForm({
     resolver: zodResolver(subscriptionFormSchema),
