@@ -151,6 +151,7 @@ test.each([
   { type: 'sale', sale: { ...sale, url: 'http://example.com' } },
   { type: 'sale', sale: { ...sale, endsAt: '2027-02-01T00:00:00.000Z' } },
   { type: 'reveal', reveal: { ...reveal, boxId: 'unlisted' } },
+  { type: 'box', box: { name: 'Q' }, terms: { policy: { timeZone: 'BST' } } },
   { type: 'edition', edition: { isbn: '9780306406158', title: 'Wrong check digit' } },
 ])('an unusable $type is refused', async (change) => {
   const { collector, queue } = await setUp();

@@ -28,6 +28,31 @@ test('an owned book is warned of without being named, and a peek stays on its de
   await expect(other.getByRole('button', { name: 'Peek' })).toBeVisible();
 });
 
+test('a cycle’s reveal is covered on Decisions, and a peek there opens it on the subscription', async ({
+  page,
+  seed,
+  seedShared,
+}) => {
+  seedShared('reveals', 'february', SPOILER);
+  seedShared('reveals', 'march', { ...SPOILER, month: '2027-03' });
+  const terms = { price: 2700, currency: 'GBP', billingDay: 1, overrides: { daysBeforeCharge: 1 } };
+  const fields = { name: 'Quillcrate', boxId: 'quillcrate', startedAt: '2027-01-10', ...terms };
+  await seed([
+    { op: 'put', kind: 'subscriptions', id: 'mine', fields },
+    ...book('mine', { title: SPOILER.title, boxId: 'quillcrate' }),
+  ]);
+  await page.goto('/app/decisions');
+  await expect(page.getByText('you already own this box’s book')).toBeVisible();
+  expect(await page.content()).not.toContain(SPOILER.title);
+  await page.getByRole('button', { name: 'Peek' }).click();
+  await expect(page.getByText(SPOILER.title)).toBeVisible();
+  await page
+    .getByRole('button', { name: /Quillcrate/ })
+    .first()
+    .click();
+  await expect(page.getByText(SPOILER.edges)).toBeVisible();
+});
+
 test('a collector’s reveal waits for review', async ({ page, stored }) => {
   await page.goto('/app/reveals');
   await page.getByRole('button', { name: 'Propose a reveal' }).first().click();
