@@ -34,6 +34,11 @@ test('a collector corrects a policy and follows the proposal', async ({ page, se
   await expect(page.getByText('4 skips each calendar year.')).toBeVisible();
 });
 
+test('a plan with fixed months names them', async ({ page }) => {
+  await page.goto('/app/catalog/evernight');
+  await expect(page.getByText('Quarterly · Jan, Apr, Jul, Oct · Billed on the 3rd')).toBeVisible();
+});
+
 test('a missing box is proposed, then withdrawn', async ({ page, stored }) => {
   await page.goto('/app/catalog');
   await page.getByLabel('Search boxes').fill('Quillcrate');

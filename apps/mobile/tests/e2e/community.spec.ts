@@ -46,10 +46,7 @@ test('a cycle’s reveal is covered on Decisions, and a peek there opens it on t
   expect(await page.content()).not.toContain(SPOILER.title);
   await page.getByRole('button', { name: 'Peek' }).click();
   await expect(page.getByText(SPOILER.title)).toBeVisible();
-  await page
-    .getByRole('button', { name: /Quillcrate/ })
-    .first()
-    .click();
+  await page.getByText('Quillcrate', { exact: true }).click();
   await expect(page.getByText(SPOILER.edges)).toBeVisible();
 });
 

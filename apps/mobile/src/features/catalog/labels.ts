@@ -1,12 +1,20 @@
-import type { PlanTerms, ProposedChange } from '@bookbox/schemas';
+import { monthAt, monthIndex } from '@bookbox/rules';
+import type { Plan, PlanTerms, ProposedChange } from '@bookbox/schemas';
 import { t } from 'i18next';
 import { readRecordMap } from '../../api/records';
-import { ordinalLabel } from '../../locales/dates';
+import { monthLabel, ordinalLabel } from '../../locales/dates';
 
-/** "Monthly · billed on the 1st", as far as either is known. */
-export function billingLabel({ cadence, billingDay }: PlanTerms): string {
+const ANY_JANUARY = monthIndex('2000-01');
+
+/** "Quarterly · Jan, Apr, Jul, Oct · Billed on the 3rd", as far as each is known. */
+export function billingLabel({
+  cadence,
+  billingDay,
+  fixedMonths = [],
+}: PlanTerms & Partial<Plan>): string {
   return [
     cadence && t(`policy:cadence.${cadence}`),
+    fixedMonths.map((month) => monthLabel(monthAt(ANY_JANUARY + month - 1), 'short')).join(', '),
     billingDay && t('catalog:billedOn', { day: ordinalLabel(billingDay) }),
   ]
     .filter(Boolean)

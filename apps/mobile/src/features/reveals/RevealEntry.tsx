@@ -19,7 +19,7 @@ const LABELS = {
 
 interface Props {
   reveal: Reveal;
-  /** Leaves out the edges, endpapers and artists. */
+  /** Leaves out the month, edges, endpapers and artists. */
   compact?: boolean;
   /** Beside the title, and so hidden with it. */
   action?: ReactNode;
@@ -58,7 +58,9 @@ export function RevealEntry(props: Props): ReactElement {
   return (
     <Column gap="sm">
       <Inline spread wrap>
-        <Txt type="caption">{t('reveals.heading', { month: monthLabel(reveal.month), kind })}</Txt>
+        <Txt type="caption">
+          {props.compact ? kind : t('reveals.heading', { month: monthLabel(reveal.month), kind })}
+        </Txt>
         <Tag label={t(`reveals.labels.${reveal.label}`)} {...LABELS[reveal.label]} />
       </Inline>
       {useIsCovered(reveal) ? <SpoilerCover reveal={reveal} /> : <Uncovered {...props} />}
