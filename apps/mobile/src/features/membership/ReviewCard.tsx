@@ -19,9 +19,14 @@ interface StarsProps {
   onChange(score: number): void;
 }
 
+const StarMark = memo(function StarMark({ lit }: { lit: boolean }): ReactElement {
+  const { accent, fieldLine } = usePalette();
+  const colour = lit ? accent.ink : fieldLine;
+  return <Star aria-hidden size={24} color={colour} fill={lit ? colour : 'none'} />;
+});
+
 function Stars({ label, value = 0, onChange }: StarsProps): ReactElement {
   const { t } = useTranslation('membership');
-  const { accent, fieldLine } = usePalette();
   return (
     <Inline gap="none" role="radiogroup" aria-label={label}>
       {SCORES.map((score) => (
@@ -33,12 +38,7 @@ function Stars({ label, value = 0, onChange }: StarsProps): ReactElement {
           style={styles.star}
           onPress={() => onChange(score)}
         >
-          <Star
-            aria-hidden
-            size={24}
-            color={score <= value ? accent.ink : fieldLine}
-            fill={score <= value ? accent.ink : 'none'}
-          />
+          <StarMark lit={score <= value} />
         </Touch>
       ))}
     </Inline>

@@ -1,4 +1,5 @@
 import { sortByName } from '@bookbox/rules';
+import { MEASURES } from '@bookbox/schemas';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordMap, useRecords } from '../../api/records';
@@ -16,20 +17,23 @@ export function ReviewScreen(): ReactElement {
   const subscriptions = useRecords('subscriptions');
   const reviews = useRecordMap('reviews');
   const boxes = useMemo(() => sortByName(subscriptions), [subscriptions]);
+  // Joined into text first, so that a new score redraws its own card and no other.
+  const picked = boxes
+    .map(({ id }) => reviews.get(id))
+    .find(Boolean)
+    ?.measures.join();
+  const measures = useMemo(() => MEASURES.filter((measure) => picked?.includes(measure)), [picked]);
   if (!isMember) return <UpsellPage feature="review" />;
   if (boxes.length === 0) return <TooFewBoxesPage feature="review" />;
 
-  const measures = boxes.map(({ id }) => reviews.get(id)).find(Boolean)?.measures;
   return (
     <Page fill title={t('review.title')}>
       <PageList
-        data={measures ? boxes : []}
+        data={picked ? boxes : []}
         extraData={measures}
         keyExtractor={({ id }) => id}
-        ListHeaderComponent={<MeasurePicker measures={measures ?? []} />}
-        renderItem={({ item }) =>
-          measures ? <ReviewCard subscription={item} measures={measures} /> : null
-        }
+        ListHeaderComponent={<MeasurePicker measures={measures} />}
+        renderItem={({ item }) => <ReviewCard subscription={item} measures={measures} />}
       />
     </Page>
   );
