@@ -8,9 +8,9 @@ test('12. Paywall: Compare shows a non-member the upsell, and the Dashboard is u
   const price = { price: 3000, currency: 'USD' };
   await seed([inDollars, ...box('Owl', price), ...box('Fable', price)]);
   await page.goto('/app/');
-  const screen = page.getByRole('main');
-  await expect(screen.getByText('Owl', { exact: true })).toBeVisible();
-  const dashboard = await screen.ariaSnapshot();
+  const cards = page.getByRole('button', { name: /Next charge \$30.00/ });
+  await expect(cards).toHaveCount(2);
+  const before = await cards.allTextContents();
 
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: /^Compare/ }).click();
@@ -20,6 +20,6 @@ test('12. Paywall: Compare shows a non-member the upsell, and the Dashboard is u
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Dashboard' }).click();
-  await expect.poll(() => screen.ariaSnapshot()).toBe(dashboard);
-  expect(dashboard).not.toMatch(/member/i);
+  await expect(cards).toHaveText(before);
+  await expect(page.getByRole('main')).not.toContainText(/member/i);
 });
