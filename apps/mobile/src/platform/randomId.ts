@@ -1,3 +1,4 @@
 import 'react-native-get-random-values';
+import { v4 } from 'uuid';
 
-export { v4 as randomId } from 'uuid';
+export const randomId = (): string => v4();

@@ -1,1 +1,3 @@
-export { v4 as randomId } from 'uuid';
+import { v4 } from 'uuid';
+
+export const randomId = (): string => v4();

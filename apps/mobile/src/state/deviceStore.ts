@@ -9,7 +9,7 @@ export interface DeviceStore<T> extends Pick<StoreApi<T>, 'getState' | 'subscrib
    * taken back and the promise rejects. The function may run again on another tab's newer state.
    */
   setState(change: Partial<T> | ((state: T) => Partial<T>)): Promise<void>;
-  /** Resolves once the account's saved state has been read. The app opens only after that. */
+  /** Await it before a one-off read: Metro may load a store's module only at its first use. */
   loaded(): Promise<void>;
 }
 

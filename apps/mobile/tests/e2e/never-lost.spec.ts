@@ -198,3 +198,59 @@ test('a tab follows another tab’s change of account', async ({ page, context, 
   await expect(tabs[1].getByRole('heading').last()).toBeVisible();
   await expect(tabs[1].getByText('Fantasy')).toHaveCount(0);
 });
+
+test('Close month gives way to an earlier skip that arrives after it', async ({
+  page,
+  context,
+  otherDevice,
+  seed,
+  stored,
+  setTime,
+}) => {
+  const fields = {
+    name: 'Moth',
+    price: 2700,
+    currency: 'GBP',
+    billingDay: 28,
+    startedAt: '2027-01-01',
+    overrides: { method: 'portal', target: 'https://moth.example', deadlineDay: 25 },
+  } as const;
+  await seed([{ op: 'put', kind: 'subscriptions', id: 'moth', fields }]);
+  await page.goto('/app/decisions');
+  await page.getByRole('radio', { name: 'Skip' }).click();
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'I already skipped' }).click();
+  await expect(page.getByRole('button', { name: 'I already skipped' })).toBeHidden();
+
+  await setTime('2027-01-20T13:00:00Z');
+  const other = await otherDevice();
+  await other.goto('/app/decisions');
+  await other.getByRole('button', { name: 'Close month' }).click();
+  await expect.poll(() => stored('cycles')).toMatchObject([{ decision: 'keep' }]);
+
+  await context.setOffline(false);
+  await expect.poll(() => stored('cycles')).toMatchObject([{ decision: 'skip', closedBy: null }]);
+});
+
+test('signing out removes the records but keeps what could not be sent', async ({
+  page,
+  server,
+  user,
+  context,
+  stored,
+}) => {
+  await open(page);
+  server.faults.play(503, { match: /push/ });
+  await nameShelf(page, 'Unsent');
+  await page.goto('/app/settings');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).last().click();
+  await expect(page.getByLabel('E-mail')).toHaveValue('');
+  const onDevice = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
+  await expect.poll(onDevice).not.toMatch(/Fantasy|bookbox_refresh/);
+
+  server.faults.clear();
+  await signInByForm(page, server, user.email);
+  await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
+  await expect.poll(() => names(stored('shelves'))).toEqual(['Fantasy', 'Unsent']);
+});

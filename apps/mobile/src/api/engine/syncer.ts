@@ -6,7 +6,7 @@ import {
   PUSH_LIMIT,
   pushReplySchema,
 } from '@bookbox/schemas';
-import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+import type { AxiosInstance } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isFinalRefusal, requestedWait } from './failures';
 import type { Mirror } from './mirror';
@@ -94,7 +94,7 @@ export class Syncer {
   }
 
   /** Each failure allows longer, so that a slow connection gets through in the end. */
-  private requestOptions(): AxiosRequestConfig {
+  private requestOptions(): { signal: AbortSignal; timeout: number } {
     return { signal: this.aborter.signal, timeout: TIMEOUT_MS * Math.min(1 + this.failures, 8) };
   }
 
