@@ -23,7 +23,7 @@ test.describe('in Los Angeles, in January', () => {
     await startAdding(page, 'Illumicrate');
     await page.getByLabel('Price').fill('£27.50');
     await select(page, 'Currency', 'GBP');
-    await select(page, 'Your currency', 'USD');
+    await select(page, 'Your own currency', 'USD');
     await page.getByLabel('Start date').fill('2024-10-15');
     await button(page, 'Add this box').click();
     await expect(page.getByRole('alert')).toContainText(/rate/i);
@@ -84,7 +84,7 @@ test('an unknown policy is asked for, and never shown as unlimited', async ({ pa
   await answer(page, 'When is the deadline?', 'Days before the charge');
   await page.getByRole('textbox', { name: 'Days before the charge' }).fill('2');
   await button(page, 'Add this box').click();
-  await expect(shown(page, 'skips-left')).toContainText('Limit not known');
+  await expect(shown(page, 'skips-left')).toContainText('Not known');
 });
 
 test('leaving a half-filled form asks first', async ({ page }) => {
@@ -112,7 +112,10 @@ test('a new price holds from the chosen month, and history keeps the old one', a
   await expect(shown(page, 'missed')).toContainText(/£27.00.*Closed 5 May/);
   await expect(shown(page, 'current-cycle')).toContainText(/Skip by 3 June.*£27.00/);
   await button(page, 'Keep').click();
-  await button(page, 'Keep').click();
+  await expect(button(page, 'Keep')).toHaveCount(0);
+  await button(page, 'July 2027: Undecided').click();
+  await page.getByRole('radio', { name: 'Kept' }).click();
+  await button(page, 'Done').click();
   await expect(shown(page, 'history-row')).toHaveText([
     /July.*£30.00/,
     /June.*£27.00/,
@@ -130,7 +133,7 @@ test('pencilled skips show which the policy would refuse, and save nothing', asy
     ...decided('Lantern', { '2027-05': 'skip' }),
   ]);
   await page.goto('/app/subscriptions/Lantern');
-  await expect(page.getByText('The skip used in May 2027 comes back in May 2028.')).toBeVisible();
+  await expect(page.getByText('May 2027’s skip comes back in May 2028.')).toBeVisible();
   for (const month of ['July 2027', 'October 2027']) {
     await button(page, `${month}: Undecided`).click();
     await page.getByRole('checkbox', { name: 'Pencil in a skip' }).click();

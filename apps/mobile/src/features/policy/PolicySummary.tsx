@@ -26,7 +26,7 @@ export const PolicySummary = memo(function PolicySummary({
   const { t } = useTranslation('policy');
   return (
     <Panel>
-      <Column gap="xs">
+      <Column gap="sm">
         {policySentences(policy, billingDay).map((sentence) => (
           <Txt key={sentence}>{sentence}</Txt>
         ))}
@@ -37,8 +37,13 @@ export const PolicySummary = memo(function PolicySummary({
         </Txt>
       ) : null}
       {plan && (
-        <Inline wrap gap="xs">
+        <Inline>
           <Tag tone="caution" label={t('check')} />
+        </Inline>
+      )}
+      {plan && plan.sources.length > 0 && (
+        <Inline wrap gap="xs">
+          <Txt type="caption">{t('sources', { count: plan.sources.length })}</Txt>
           {plan.sources.map((url, at) => (
             <Action
               key={url}

@@ -46,10 +46,13 @@ export function CurrentCycle({
           disabled={verdict.blocks.length > 0}
           onPress={() => navigation.navigate('SkipFlow', { id, month: cycle.month })}
         />
-        <Inline wrap>
-          <Action grow label={t('skips:choice.keep')} onPress={() => void decide(item, 'keep')} />
-          <Action grow label={t('skips:choice.sell')} onPress={() => void decide(item, 'sell')} />
-        </Inline>
+        {/* Only while open, so that a double tap cannot keep the next month too. */}
+        {box.open.includes(cycle) && (
+          <Inline wrap>
+            <Action grow label={t('skips:choice.keep')} onPress={() => void decide(item, 'keep')} />
+            <Action grow label={t('skips:choice.sell')} onPress={() => void decide(item, 'sell')} />
+          </Inline>
+        )}
       </Column>
     </Panel>
   );

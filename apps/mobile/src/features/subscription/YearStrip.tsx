@@ -26,10 +26,13 @@ interface Props {
 }
 
 function eventSentence(event: AllowanceEvent): string {
-  const month = monthLabel(event.month);
+  const month = monthLabel(event.month, event.kind === 'reset' ? 'full' : 'brief');
   return event.kind === 'reset'
     ? i18next.t('subscription:strip.resetSentence', { month })
-    : i18next.t('subscription:strip.returnsSentence', { month, usedIn: monthLabel(event.usedIn) });
+    : i18next.t('subscription:strip.returnsSentence', {
+        month,
+        usedIn: monthLabel(event.usedIn, 'brief'),
+      });
 }
 
 function StripCell({

@@ -1,3 +1,4 @@
+import { monthOf, today } from '@bookbox/rules';
 import { CADENCES, type Plan } from '@bookbox/schemas';
 import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
@@ -6,6 +7,7 @@ import { DateBox } from '../../components/fields/DateBox';
 import { FormChoice, FormText } from '../../components/fields/formFields';
 import { SelectBox } from '../../components/fields/SelectBox';
 import { monthLabel } from '../../locales/dates';
+import { useClock } from '../../state/clock';
 import { firstMonthChoices, type SubscriptionValues } from './subscriptionForm';
 
 function FirstMonthField({ plan }: { plan: Plan | undefined }): ReactElement | null {
@@ -18,11 +20,13 @@ function FirstMonthField({ plan }: { plan: Plan | undefined }): ReactElement | n
     { startedAt, billingDay, firstMonth: field.value },
     plan?.fixedMonths,
   );
+  const month = monthOf(today(useClock()));
   if (!choices) return null;
+  const blocksSoon = plan?.policy.firstBoxUnskippable && choices.chosen >= month;
   return (
     <SelectBox
       label={t('form.firstMonth')}
-      hint={t('form.firstMonthHint')}
+      hint={t(blocksSoon ? 'form.firstBoxComing' : 'form.firstMonthHint')}
       choices={choices.months.map((value) => ({ value, label: monthLabel(value) }))}
       value={choices.chosen}
       onChange={field.onChange}

@@ -83,6 +83,8 @@ export const policy = {
     more: 'More rules',
   },
   check: 'Check against your account',
+  sources_one: 'Source',
+  sources_other: 'Sources',
   source: 'Source {{number}}: {{host}}',
   before: 'Was: {{text}}',
   after: 'Now: {{text}}',
