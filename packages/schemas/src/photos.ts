@@ -14,9 +14,11 @@ export const FACES = [
 ] as const;
 export type Face = (typeof FACES)[number];
 
+export const PHOTO_SIZES = ['full', 'thumb'] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+
 /** The longer side of each size that is kept, in pixels. */
 export const PHOTO_SIDES = { full: 1400, thumb: 480 } as const;
-export type PhotoSize = keyof typeof PHOTO_SIDES;
 
 const creditNameSchema = optionalTextSchema(60);
 const pixelsSchema = z.int().min(0).max(100_000);

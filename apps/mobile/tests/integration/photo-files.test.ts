@@ -4,6 +4,7 @@ import { blank } from '../../../../packages/imaging/tests/support/scenes';
 import { removeStrayFiles, runPhotoUpkeep } from '../../src/api/photos/upkeep';
 import { readRecords, saveChanges } from '../../src/api/records';
 import { eraseDeviceData, signOut } from '../../src/api/session';
+import { syncNow } from '../../src/api/sync';
 import { savePhoto } from '../../src/features/photos/photoEdits';
 import { answerRequests, READER, signInWith } from './support/account';
 import { disk, fs } from './support/blobUtil';
@@ -13,6 +14,27 @@ const COPY: Change[] = [
   { op: 'put', kind: 'copies', id: 'copy', fields: { editionId: 'edition' } },
 ];
 const photograph = () => savePhoto({ copyId: 'copy', face: 'fore_edge' }, blank(4, 6), null);
+
+/** From now on the server takes every edit, and reports the photos as they stand. */
+function acceptEdits() {
+  const records = { photos: readRecords('photos') };
+  const page = {
+    cursor: '2',
+    more: false,
+    reset: false,
+    time: 0,
+    account: READER,
+    records,
+    deleted: {},
+  };
+  answerRequests({
+    replies: {
+      'POST /sync/push': () => ({ stamp: 0, rejected: [] }),
+      'GET /sync/changes': () => page,
+    },
+  });
+  return syncNow();
+}
 
 test('a waiting photo is sent as JPEG under its own id, and takes the key', async () => {
   const upload = jest.fn((_request) => ({ storageKey: 'key' }));
@@ -51,11 +73,18 @@ test('a retake of a shared photo is shared too, and takes the old one’s place'
   await waitFor(() => expect([...disk.keys()].filter((path) => path.includes(id))).toEqual([]));
 });
 
-test('files outlast a sign-out, since they may be unsent, but not the account', async () => {
+test('signing out leaves only unsent photos, and deleting the account none', async () => {
   await signInWith(COPY);
   await photograph();
+  const [{ id }] = readRecords('photos');
+  await saveChanges([{ op: 'put', kind: 'photos', id, fields: { storageKey: 'key' } }]);
+  await savePhoto({ copyId: 'copy', face: 'top_edge' }, blank(6, 4), null);
+  await syncNow();
+  await acceptEdits();
   await signOut();
-  expect(disk.size).toBe(2);
+  await waitFor(() =>
+    expect([...disk.keys()].map((path) => path.includes(id))).toEqual([false, false]),
+  );
   await eraseDeviceData();
   expect(disk.size).toBe(0);
 });
@@ -68,22 +97,7 @@ test('a file without a record goes only once the device has synced', async () =>
   await removeStrayFiles();
   expect(disk.size).toBe(3);
 
-  const records = { photos: readRecords('photos') };
-  const page = {
-    cursor: '2',
-    more: false,
-    reset: false,
-    time: 0,
-    account: READER,
-    records,
-    deleted: {},
-  };
-  answerRequests({
-    replies: {
-      'POST /sync/push': () => ({ stamp: 0, rejected: [] }),
-      'GET /sync/changes': () => page,
-    },
-  });
+  await acceptEdits();
   await removeStrayFiles();
   expect([...disk.keys()].map((path) => path.includes('gone'))).toEqual([false, false]);
 });

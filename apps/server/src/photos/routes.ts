@@ -3,6 +3,7 @@ import {
   communityPhotosSchema,
   editionQuerySchema,
   idSchema,
+  PHOTO_SIZES,
   uploadReplySchema,
 } from '@bookbox/schemas';
 import pLimit from 'p-limit';
@@ -57,7 +58,7 @@ export function addPhotoRoutes(api: Api, services: Services): void {
       path: '/photo-files/{storageKey}',
       request: {
         params: z.object({ storageKey: idSchema }),
-        query: z.object({ size: z.enum(['full', 'thumb']).default('full') }),
+        query: z.object({ size: z.enum(PHOTO_SIZES).default('full') }),
       },
       responses: {
         200: {

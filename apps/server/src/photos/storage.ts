@@ -1,4 +1,4 @@
-import type { PhotoSize } from '@bookbox/schemas';
+import { PHOTO_SIZES, type PhotoSize } from '@bookbox/schemas';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { isSystemError } from '../operatorError';
@@ -13,15 +13,13 @@ export interface PhotoStorage {
   removeAll(owner: string): Promise<void>;
 }
 
-const SIZES: PhotoSize[] = ['full', 'thumb'];
-
 export function folderStorage(root: string): PhotoStorage {
   const pathOf = (owner: string, key: string, size: PhotoSize): string =>
     join(root, owner, `${key}.${size}.jpg`);
   return {
     async save(owner, key, files) {
       await mkdir(join(root, owner), { recursive: true, mode: 0o700 });
-      for (const size of SIZES) {
+      for (const size of PHOTO_SIZES) {
         await writeFile(pathOf(owner, key, size), files[size], { flush: true, mode: 0o600 });
       }
     },
@@ -31,7 +29,7 @@ export function folderStorage(root: string): PhotoStorage {
         throw error;
       }),
     async remove(owner, key) {
-      await Promise.all(SIZES.map((size) => rm(pathOf(owner, key, size), { force: true })));
+      await Promise.all(PHOTO_SIZES.map((size) => rm(pathOf(owner, key, size), { force: true })));
     },
     removeAll: (owner) => rm(join(root, owner), { recursive: true, force: true }),
   };

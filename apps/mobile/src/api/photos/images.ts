@@ -1,4 +1,4 @@
-import type { PhotoSize } from '@bookbox/schemas';
+import { PHOTO_SIZES, type PhotoSize } from '@bookbox/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 import { t } from 'i18next';
@@ -15,11 +15,19 @@ export interface PhotoSource {
   storageKey: string | null;
 }
 
-export const BORROWED = 'borrowed';
+const BORROWED = 'borrowed';
 
 /** The app never changes a record's image, since a retake is a new record. */
 export function fileName({ id, storageKey }: PhotoSource, size: PhotoSize): string {
   return `${id ? `own-${id}` : `${BORROWED}-${storageKey}`}.${size}.jpg`;
+}
+
+export function fileNames(photo: PhotoSource): string[] {
+  return PHOTO_SIZES.map((size) => fileName(photo, size));
+}
+
+export function isBorrowed(name: string): boolean {
+  return name.startsWith(BORROWED);
 }
 
 export function accountFiles(): PhotoFiles {

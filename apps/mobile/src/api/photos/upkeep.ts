@@ -1,26 +1,36 @@
 import { photoFiles } from '../../platform/photos/files';
 import type { PhotoFiles } from '../../platform/photos/types';
 import { readRecords, subscribeToRecords } from '../records';
+import { useMirrorState } from '../replica';
 import { onSignOut, useSession } from '../session';
 import { syncNow } from '../sync';
-import { accountFiles, BORROWED, fileName } from './images';
+import { accountFiles, fileNames, isBorrowed } from './images';
 import { scheduleUploads, sendWaitingPhotos } from './uploads';
 
 /** A file is written just before its record, here or in another tab. */
 const UNCLAIMED_KEPT_MS = 60_000;
 const BORROWED_KEPT_MS = 7 * 24 * 60 * 60_000;
 
+/** Removes what can be fetched again. With an edit unsent, no upload is known to be claimed. */
+async function removeFetchable(files: PhotoFiles): Promise<void> {
+  const isSynced = useMirrorState.getState().queue.length === 0;
+  const onServer = readRecords('photos').filter(({ storageKey }) => isSynced && storageKey);
+  const borrowed = (await files.list()).map(({ name }) => name).filter(isBorrowed);
+  await Promise.all([...onServer.flatMap(fileNames), ...borrowed].map(files.remove));
+}
+
 // Registered for good: the account's background work has stopped by the time it is erased.
-onSignOut(({ accountId, erased }) => erased && photoFiles(accountId).removeAll());
+onSignOut(({ accountId, erased }) => {
+  const files = photoFiles(accountId);
+  return erased ? files.removeAll() : removeFetchable(files);
+});
 
 async function strayFiles(files: PhotoFiles): Promise<string[]> {
   const stored = await files.list();
-  const wanted = new Set(
-    readRecords('photos').flatMap((photo) => [fileName(photo, 'full'), fileName(photo, 'thumb')]),
-  );
+  const wanted = new Set(readRecords('photos').flatMap(fileNames));
   return stored
     .filter(({ name, writtenAt }) => {
-      const kept = name.startsWith(BORROWED) ? BORROWED_KEPT_MS : UNCLAIMED_KEPT_MS;
+      const kept = isBorrowed(name) ? BORROWED_KEPT_MS : UNCLAIMED_KEPT_MS;
       return !wanted.has(name) && writtenAt + kept < Date.now();
     })
     .map(({ name }) => name);

@@ -1,19 +1,11 @@
 import type { Pixels } from '@bookbox/imaging';
-import {
-  type Change,
-  type Fields,
-  type Photo,
-  PHOTO_SIDES,
-  type PhotoSize,
-} from '@bookbox/schemas';
-import { accountFiles, fileName } from '../../api/photos/images';
+import { type Change, type Fields, type Photo, PHOTO_SIDES, PHOTO_SIZES } from '@bookbox/schemas';
+import { accountFiles, fileName, fileNames } from '../../api/photos/images';
 import { newId, readRecords, saveChanges } from '../../api/records';
 import { encodeJpeg } from '../../platform/photos/pictures';
 import { readClock } from '../../state/clock';
 
 type Place = Pick<Photo, 'copyId' | 'face'>;
-
-const SIZES = Object.keys(PHOTO_SIDES) as PhotoSize[];
 
 function photosOf(copyId: string): Photo[] {
   return readRecords('photos').filter((photo) => photo.copyId === copyId);
@@ -25,8 +17,7 @@ async function clearFace({ copyId, face }: Place, changes: Change[]): Promise<bo
   const old = photosOf(copyId).filter((photo) => photo.face === face);
   const deletions = old.map(({ id }): Change => ({ op: 'delete', kind: 'photos', id }));
   if (!(await saveChanges([...changes, ...deletions]))) return false;
-  const names = old.flatMap((photo) => SIZES.map((size) => fileName(photo, size)));
-  void Promise.allSettled(names.map(files.remove));
+  void Promise.allSettled(old.flatMap(fileNames).map(files.remove));
   return true;
 }
 
@@ -42,7 +33,7 @@ export async function savePhoto(
 ): Promise<boolean> {
   const files = accountFiles();
   const id = newId();
-  for (const size of SIZES) {
+  for (const size of PHOTO_SIZES) {
     const bytes = await encodeJpeg(image, PHOTO_SIDES[size]);
     await files.write(fileName({ id, storageKey: null }, size), bytes);
   }

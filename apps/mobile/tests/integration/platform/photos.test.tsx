@@ -1,6 +1,5 @@
 import { findCorners, type Pixels, straighten } from '@bookbox/imaging';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { runInNewContext } from 'node:vm';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
@@ -11,10 +10,12 @@ import { CameraFeed, type Shutter } from '../../../src/platform/camera';
 import { photoFiles } from '../../../src/platform/photos/files';
 import { pixelsOf } from '../../../src/platform/photos/imagePixels';
 import { choosePicture, encodeJpeg } from '../../../src/platform/photos/pictures';
+import { pixelWork } from '../../../src/platform/photos/pixelWork';
 import { nativeImage } from '../support/nitroImage';
 import { photoOutput } from '../support/visionCamera';
 
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('react-native-worklets', () => require('../support/worklets').workerRuntimes);
 afterEach(() => jest.restoreAllMocks());
 
 /** Each pixel's red and green say where it began. */
@@ -107,20 +108,10 @@ test('files keep their bytes, apart for each account', async () => {
   expect(await ada.list()).toMatchObject([{ name: 'a.jpg' }]);
 });
 
-/** Rebuilds a worklet as another runtime does: from its source text and what it captured. */
-function elsewhere(value) {
-  if (typeof value !== 'function') return value;
-  const captured = value.__closure ?? {};
-  const __closure = Array.isArray(captured)
-    ? captured.map(elsewhere)
-    : Object.fromEntries(Object.entries(captured).map(([name, inner]) => [name, elsewhere(inner)]));
-  return runInNewContext(`(${value.__initData.code})`).bind({ __closure });
-}
-
-test('edges are found and straightened alike on a worklet runtime', () => {
+test('edges are found and straightened alike on a worklet runtime', async () => {
   const { image, corners } = makeScene('perspective', 1);
-  expect(findCorners(image)).not.toBeNull();
-  expect(JSON.stringify(elsewhere(findCorners)(image))).toBe(JSON.stringify(findCorners(image)));
-  const flat = elsewhere(straighten)(image, corners, 20);
+  const found = await pixelWork.findCorners(image);
+  expect([...found!.flat()]).toEqual(findCorners(image)!.flat());
+  const flat = await pixelWork.straighten(image, corners, 20);
   expect([...flat.data]).toEqual([...straighten(image, corners, 20).data]);
 });
