@@ -10,3 +10,4 @@ export * from './time/calendar';
 export * from './time/zones';
 export * from './skips';
 export * from './photos/photoSets';
+export * from './scan';

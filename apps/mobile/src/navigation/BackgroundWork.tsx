@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { runPhotoUpkeep } from '../api/photos/upkeep';
 import { useReminders } from '../features/reminders/useReminders';
+import { useLookUps } from '../features/scan/useLookUps';
 import { runClock } from '../state/clock';
 
 /** What runs for as long as someone is signed in, whichever screen is showing. */
@@ -8,5 +9,6 @@ export function BackgroundWork(): null {
   useEffect(runClock, []);
   useEffect(runPhotoUpkeep, []);
   useReminders();
+  useLookUps();
   return null;
 }

@@ -32,8 +32,13 @@ function* scanlines(image: LuminanceImage): Generator<Scanline> {
   if (fourth) for (const band of BANDS.slice(0, 2)) yield takeScanline(image, fourth, band);
 }
 
-/** `readBarcode`, pausing after each scanline so that a phone can answer taps in between. */
-export function* readBarcodeInSteps(image: LuminanceImage): Generator<void, string | null> {
+/**
+ * `readBarcode`, pausing after each scanline so that a phone can answer taps in between. Each pause
+ * yields the answer so far.
+ */
+export function* readBarcodeInSteps(
+  image: LuminanceImage,
+): Generator<string | null, string | null> {
   const seen = new Set<string>();
   let otherProduct: string | null = null;
   let lines = 0;
@@ -52,7 +57,7 @@ export function* readBarcodeInSteps(image: LuminanceImage): Generator<void, stri
       }
       seen.add(code);
     }
-    yield;
+    yield otherProduct;
   }
   return otherProduct;
 }

@@ -1,6 +1,7 @@
 import {
   type Book,
   type BookQuery,
+  type DuplicateIndex,
   type DuplicateMatch,
   findDuplicates,
   indexDuplicates,
@@ -23,6 +24,10 @@ export function useBooks(): readonly Book[] {
 
 export function readBooks(): readonly Book[] {
   return booksOf(readRecords('copies'))(readRecordMap('editions'));
+}
+
+export function useDuplicateIndex(): DuplicateIndex {
+  return indexOf(useBooks());
 }
 
 /** The copies that this book would repeat, other than the one being edited. */

@@ -16,3 +16,4 @@ export { community } from './community';
 export { reminders } from './reminders';
 export { skips } from './skips';
 export { subscription } from './subscription';
+export { scan } from './scan';

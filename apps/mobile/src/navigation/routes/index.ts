@@ -1,6 +1,7 @@
 import { communityRoutes } from './community';
 import { libraryRoutes } from './library';
 import { membershipRoutes } from './membership';
+import { scanRoutes } from './scan';
 import { skipRoutes } from './skips';
 import { photoRoutes } from './photos';
 import { spendingRoutes } from './spending';
@@ -11,6 +12,7 @@ export const stackRoutes = {
   ...skipRoutes,
   ...communityRoutes,
   ...libraryRoutes,
+  ...scanRoutes,
   ...membershipRoutes,
   ...photoRoutes,
   ...spendingRoutes,
