@@ -59,7 +59,7 @@ export function CameraFeed(props: CameraFeedProps): ReactElement {
     if (track && hasTorch(track)) applyControl(track, { torch });
   }, [track, torch]);
 
-  useImperativeHandle(props.shutter, () => ({ take: async () => takeStill(video.current!) }), []);
+  useImperativeHandle(props.shutter, () => ({ take: () => takeStill(video.current!) }), []);
 
   const focus = ({ currentTarget, nativeEvent }: MouseEvent<HTMLVideoElement>): void => {
     const x = nativeEvent.offsetX / currentTarget.clientWidth;

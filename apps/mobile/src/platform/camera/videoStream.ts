@@ -1,6 +1,5 @@
 import { luminanceFromRgba, type PixelRect, type Pixels } from '@bookbox/imaging';
-import { draw, drawnPixels } from '../photos/canvas.web';
-import { STILL_SIDE } from '../photos/types';
+import { bitmapPixels } from '../photos/pixelWork.web';
 import { frameCrop, WHOLE_VIEW } from './frameCrop';
 import type { CameraProblem, FrameRequest, ViewRegion } from './types';
 
@@ -40,8 +39,9 @@ function shownPart(video: HTMLVideoElement, region: ViewRegion): PixelRect {
   );
 }
 
-export function takeStill(video: HTMLVideoElement): Pixels {
-  return drawnPixels(draw(video, shownPart(video, WHOLE_VIEW), STILL_SIDE));
+export async function takeStill(video: HTMLVideoElement): Promise<Pixels> {
+  const { x, y, width, height } = shownPart(video, WHOLE_VIEW);
+  return bitmapPixels(await createImageBitmap(video, x, y, width, height));
 }
 
 /** Hands over each new video frame that arrives after the rest, until stopped. */

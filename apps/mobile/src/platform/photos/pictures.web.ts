@@ -1,20 +1,13 @@
 import type { Pixels } from '@bookbox/imaging';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { drawnPixels, drawWhole } from './canvas.web';
-import { JPEG_QUALITY, STILL_SIDE } from './types';
+import { bitmapPixels, pixelWorker } from './pixelWork.web';
 
 export async function choosePicture(): Promise<Pixels | null> {
-  const uri = (await launchImageLibrary({ mediaType: 'photo', selectionLimit: 1 })).assets?.[0]
-    ?.uri;
-  if (!uri) return null;
-  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
-  return drawnPixels(drawWhole(bitmap, STILL_SIDE));
+  const { assets } = await launchImageLibrary({ mediaType: 'photo', selectionLimit: 1 });
+  const uri = assets?.[0]?.uri;
+  return uri ? bitmapPixels(await createImageBitmap(await (await fetch(uri)).blob())) : null;
 }
 
-export async function encodeJpeg(image: Pixels, longSide: number): Promise<ArrayBuffer> {
-  const data = new Uint8ClampedArray(image.data.buffer as ArrayBuffer);
-  const bitmap = await createImageBitmap(new ImageData(data, image.width, image.height));
-  const { canvas } = drawWhole(bitmap, longSide);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY / 100 });
-  return blob.arrayBuffer();
+export function encodeJpeg(image: Pixels, longSide: number): Promise<ArrayBuffer> {
+  return pixelWorker().encodeJpeg(image, longSide);
 }

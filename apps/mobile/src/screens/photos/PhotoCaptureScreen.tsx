@@ -2,7 +2,7 @@ import { space } from '@bookbox/design';
 import { faceToResume, nextMissingFace } from '@bookbox/rules';
 import { FACES } from '@bookbox/schemas';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRecord } from '../../api/records';
@@ -32,6 +32,9 @@ function Capture({ copyId, face: asked }: Params): ReactElement {
   const shutter = useRef<Shutter>(null);
   const state = useShot(copyId, face);
   const { shot, busy } = state;
+  const isCropping = shot !== null;
+  // On iOS, dragging a corner to the right would otherwise be a swipe back.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isCropping }), [navigation, isCropping]);
 
   const take = (): void => state.start(() => shutter.current!.take());
   function goOn(): void {
@@ -65,10 +68,10 @@ function Capture({ copyId, face: asked }: Params): ReactElement {
         </Txt>
         {state.failure && <Notice tone="danger" text={state.failure} />}
         <View style={styles.fill}>
-          <View aria-hidden={shot !== null} style={[StyleSheet.absoluteFill, shot && styles.away]}>
+          <View aria-hidden={isCropping} style={[StyleSheet.absoluteFill, shot && styles.away]}>
             <Viewfinder
               face={face}
-              paused={busy || shot !== null}
+              paused={busy || isCropping}
               shutter={shutter}
               status={status}
               onStatus={setStatus}
