@@ -31,7 +31,7 @@ test('a copy is added by hand, with errors beside their fields', async ({ page, 
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByTestId('book').first()).toHaveAccessibleName(
-    'Low Tide, Moth Post, Letter Q',
+    'Low Tide Moth Post Letter Q',
   );
   await expect
     .poll(() => stored('editions').find(({ title }) => title === 'Low Tide'))

@@ -23,7 +23,7 @@ test('badges filter together with a shelf, and show their counts', async ({ page
   await page.getByRole('radio', { name: 'Top shelf (1)' }).click();
   await expect(page.getByText('1 of 4 books')).toBeVisible();
   await expect(page.getByTestId('book')).toHaveAccessibleName(
-    'The Salt Crown, Mara Quill, OwlCrate, Signed (Tipped-in page), Numbered 42 of 500, Sprayed edges',
+    'The Salt Crown Mara Quill OwlCrate Signed (Tipped-in page), Numbered 42 of 500, Sprayed edges',
   );
 });
 

@@ -48,6 +48,7 @@ export function BadgeSwitch({ kind, on, detail, onPress }: Props): ReactElement 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    flexBasis: 0,
     minWidth: 88,
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -9,7 +9,6 @@ import { Glyph } from '../../../components/Glyph';
 import { Touch } from '../../../components/Touch';
 import { Txt } from '../../../components/Txt';
 import { themed } from '../../../theme/palette';
-import { spokenBadges } from '../badges/badgeLabels';
 import { BadgeRow } from '../badges/BadgeRow';
 import { titleLabel } from '../bookLabels';
 import { BookLine } from '../BookLine';
@@ -41,12 +40,10 @@ export const BookItem = memo(function BookItem({
   const note = [copy.read && t('read'), !copy.owned && t('imported.short')]
     .filter(Boolean)
     .join(' · ');
-  const spoken = [title, edition.author, edition.boxName, spokenBadges(copy, t), note];
   return (
     <Touch
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      aria-label={spoken.filter(Boolean).join(', ')}
       testID="book"
       onPress={() => onPress(copy.id)}
       onLongPress={() => onLongPress(copy.id)}
@@ -57,11 +54,7 @@ export const BookItem = memo(function BookItem({
       ]}
     >
       {isTile ? (
-        <>
-          <CopyCover book={book}>
-            <BadgeRow badges={copy} />
-          </CopyCover>
-          <Txt type="smallStrong" numberOfLines={1} style={styles.title}>
+<View style={styles.tile}><View style={styles.words}>          <Txt type="smallStrong" numberOfLines={1}>
             {title}
           </Txt>
           <Txt type="small" ink="faint" numberOfLines={1}>
@@ -70,7 +63,10 @@ export const BookItem = memo(function BookItem({
           <Txt type="caption" numberOfLines={1}>
             {[edition.boxName, note].filter(Boolean).join(' · ')}
           </Txt>
-        </>
+</View>          <CopyCover book={book}>
+            <BadgeRow badges={copy} />
+          </CopyCover>
+</View>
       ) : (
         <BookLine book={book} note={note} />
       )}
@@ -92,7 +88,9 @@ const useStyles = themed((palette) =>
     item: { flexGrow: 1, marginBottom: 2, padding: ITEM_INSET, borderRadius: corners.card },
     selected: { backgroundColor: palette.accent.wash },
     besideMark: { paddingRight: space.xxl + space.md },
-    title: { marginTop: space.sm },
+    // The cover is drawn first, but a screen reader says the title before the badges on it.
+    tile: { flexDirection: 'column-reverse' },
+    words: { marginTop: space.sm },
     mark: {
       position: 'absolute',
       top: space.md,
