@@ -59,6 +59,7 @@ test('another edition and an imported row get softer words', async ({ page }) =>
   await page.getByRole('textbox', { name: 'Title' }).fill('');
   await page.getByRole('textbox', { name: 'ISBN' }).fill('0553000020');
   await expect(warning).toContainText('Imported from your to-read list');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('A Map of Moths');
   await warning.getByRole('button', { name: 'I own this book' }).click();
   await expect(warning).toContainText('You already own this book');
 });

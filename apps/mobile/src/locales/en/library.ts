@@ -109,7 +109,7 @@ export const library = {
     add: 'Add copy',
     title: 'Title',
     author: 'Author',
-    isbnHint: 'Optional. 10 or 13 digits.',
+    isbnHint: 'Optional. A known ISBN fills in the title and author.',
     series: 'Series',
     seriesIndex: 'No. in series',
     noBox: 'Not from a box',

@@ -54,19 +54,23 @@ export const BookItem = memo(function BookItem({
       ]}
     >
       {isTile ? (
-<View style={styles.tile}><View style={styles.words}>          <Txt type="smallStrong" numberOfLines={1}>
-            {title}
-          </Txt>
-          <Txt type="small" ink="faint" numberOfLines={1}>
-            {edition.author}
-          </Txt>
-          <Txt type="caption" numberOfLines={1}>
-            {[edition.boxName, note].filter(Boolean).join(' · ')}
-          </Txt>
-</View>          <CopyCover book={book}>
+        <View style={styles.tile}>
+          <View style={styles.words}>
+            {' '}
+            <Txt type="smallStrong" numberOfLines={1}>
+              {title}
+            </Txt>
+            <Txt type="small" ink="faint" numberOfLines={1}>
+              {edition.author}
+            </Txt>
+            <Txt type="caption" numberOfLines={1}>
+              {[edition.boxName, note].filter(Boolean).join(' · ')}
+            </Txt>
+          </View>{' '}
+          <CopyCover book={book}>
             <BadgeRow badges={copy} />
           </CopyCover>
-</View>
+        </View>
       ) : (
         <BookLine book={book} note={note} />
       )}

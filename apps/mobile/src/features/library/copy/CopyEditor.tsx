@@ -18,6 +18,7 @@ import { DuplicateWarning } from '../DuplicateWarning';
 import { newStamp, readLibrary } from '../libraryRecords';
 import { useDuplicates } from '../useBooks';
 import { CopyFields } from './CopyFields';
+import { useIsbnFill } from './useIsbnFill';
 
 interface Props {
   /** The copy being edited, and the edition that the form starts from. Either may be absent. */
@@ -37,6 +38,7 @@ export function CopyEditor(props: Props): ReactElement {
     name: ['title', 'author', 'isbn', 'box'],
   });
   const matches = useDuplicates({ title, author, isbn: parseIsbn(isbn), ...box }, ownId);
+  useIsbnFill(form, isbn === input.isbn ? null : parseIsbn(isbn));
   const isRepeat = !copy && duplicateVerdict(matches)?.kind === 'owned';
 
   async function save(values: CopyFormValues): Promise<boolean> {
