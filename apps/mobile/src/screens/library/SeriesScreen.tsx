@@ -10,7 +10,7 @@ import { Page } from '../../components/Page';
 import { PageList } from '../../components/PageList';
 import { Txt } from '../../components/Txt';
 import { showBooks } from '../../features/library/browse/browseState';
-import { GroupRow } from '../../features/library/GroupRow';
+import { NamedCard } from '../../features/library/NamedCard';
 import { NameSheet } from '../../features/library/NameSheet';
 import { useBooks } from '../../features/library/useBooks';
 
@@ -28,7 +28,7 @@ export function SeriesScreen(): ReactElement {
         data={progress}
         keyExtractor={({ series }) => series.id}
         renderItem={({ item: { series, owned, read, unconfirmed } }) => (
-          <GroupRow
+          <NamedCard
             name={series.name}
             onOpen={() => showBooks(navigation, { seriesId: series.id })}
             onEdit={() => setEditing(series)}
@@ -46,7 +46,7 @@ export function SeriesScreen(): ReactElement {
                 {t('series.unconfirmed', { count: unconfirmed })}
               </Txt>
             )}
-          </GroupRow>
+          </NamedCard>
         )}
         ListEmptyComponent={
           <Blank

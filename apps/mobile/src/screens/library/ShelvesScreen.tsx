@@ -13,7 +13,7 @@ import { Page } from '../../components/Page';
 import { PageList } from '../../components/PageList';
 import { Txt } from '../../components/Txt';
 import { showBooks } from '../../features/library/browse/browseState';
-import { GroupRow } from '../../features/library/GroupRow';
+import { NamedCard } from '../../features/library/NamedCard';
 import { NameSheet } from '../../features/library/NameSheet';
 import { useBooks } from '../../features/library/useBooks';
 
@@ -46,13 +46,13 @@ export function ShelvesScreen(): ReactElement {
         extraData={counts}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <GroupRow
+          <NamedCard
             name={item.name}
             onOpen={() => showBooks(navigation, { shelfId: item.id })}
             onEdit={() => setSheet({ shelf: item })}
           >
             <Txt type="caption">{t('books', { count: counts.get(item.id) ?? 0 })}</Txt>
-          </GroupRow>
+          </NamedCard>
         )}
         ListEmptyComponent={
           <Blank

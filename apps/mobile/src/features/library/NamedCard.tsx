@@ -15,7 +15,7 @@ interface Props extends PropsWithChildren {
 }
 
 /** A shelf or a series in its list, with its figures as children. */
-export function GroupRow({ name, onOpen, onEdit, children }: Props): ReactElement {
+export function NamedCard({ name, onOpen, onEdit, children }: Props): ReactElement {
   const { t } = useTranslation('library');
   return (
     <Panel flush style={styles.row}>
