@@ -32,6 +32,6 @@ test('with the camera denied, the reason is shown and an ISBN can be typed', asy
   await field.press('Enter');
   await expect(page.getByText('Imported from your to-read list')).toBeVisible();
   //S imported
-  await page.getByRole('button', { name: 'Mark as owned' }).click();
-  await expect(page.getByText('Saved to your library')).toBeVisible();
+  await page.getByRole('button', { name: 'I own this book' }).click();
+  await expect(page.getByText('You already own this book')).toBeVisible();
 });

@@ -29,7 +29,12 @@ export function BatchRow({
   const title = details.title || t('result.isbn', { isbn: scanned.isbn });
   const shelfNames = details.shelfIds.flatMap((id) => shelves.get(id)?.name ?? []).join(', ');
   const hasOther = duplicateVerdict(matches)?.kind === 'other_edition';
-  const note = claims ? t('batch.claims') : hasOther && t('batch.otherEdition');
+  const needsTitle = isSaved && !details.title && scanned.found === null;
+  const note = claims
+    ? t('batch.claims')
+    : needsTitle
+      ? t('batch.untitled')
+      : hasOther && t('batch.otherEdition');
   return (
     <Panel testID="scanned-book">
       <Inline top>
@@ -39,7 +44,7 @@ export function BatchRow({
           onPress={() => onEdit(scanned.id)}
         >
           <ScannedLine entry={entry} isLooking={!offline}>
-            {shelfNames ? (
+            {isSaved && shelfNames ? (
               <Txt type="small" ink="faint">
                 {shelfNames}
               </Txt>
@@ -60,7 +65,7 @@ export function BatchRow({
       </Inline>
       {isOwned && (
         <Inline wrap spread>
-          <Tag tone="caution" label={t('batch.leftOut')} />
+          <Tag tone="caution" label={t('batch.owned')} />
           <FilterChip
             label={t('batch.addAnyway')}
             on={isSaved}

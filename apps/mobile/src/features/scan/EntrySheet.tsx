@@ -33,7 +33,7 @@ export function EntrySheet({
       onApply={(changed) => editScanned(id, { own: { ...own, ...changed } })}
       onClose={onClose}
     >
-      <DuplicateWarning matches={entry.matches} />
+      <DuplicateWarning matches={entry.matches.filter(({ copy }) => copy.owned)} />
     </DetailsSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { corners, overlayColours, space } from '@bookbox/design';
+import { COLUMN_WIDTH, corners, overlayColours, space } from '@bookbox/design';
 import type { Sightings } from '@bookbox/rules';
 import { useIsFocused } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
@@ -86,6 +86,9 @@ const styles = StyleSheet.create({
     bottom: '22%',
     left: '10%',
     right: '10%',
+    borderRadius: corners.card,
+    // Dims all around the guide, which would otherwise vanish against a white label.
+    boxShadow: `0 0 0 ${COLUMN_WIDTH}px ${overlayColours.shade}`,
     pointerEvents: 'none',
   },
   corner: { position: 'absolute', width: space.xxl, height: space.xxl },
@@ -121,11 +124,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     bottom: space.md,
     alignSelf: 'center',
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    overflow: 'hidden',
-    borderRadius: corners.card,
-    backgroundColor: overlayColours.shade,
     pointerEvents: 'none',
   },
   torch: { position: 'absolute', top: space.sm, right: space.sm },

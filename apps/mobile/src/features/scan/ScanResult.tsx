@@ -26,10 +26,10 @@ export function ScanResult({ isbn, onDone }: { isbn: string; onDone(): void }): 
   const [isSaving, setSaving] = useState(false);
   const books = [{ id: isbn, isbn, found: match && foundBook(match, catalog) }];
   const entry = reviewBatch({ books, all: {} }, useDuplicateIndex())[0]!;
-  const { details, matches, claims, isOwned } = entry;
+  const { details, matches, isOwned } = entry;
   const { title, author, box } = details;
   const sameIsbn = matches.find(({ reason }) => reason === 'same_isbn');
-  const isUnanswered = !title && !isOwned && match === undefined;
+  const isUnanswered = !title && !sameIsbn && match === undefined;
 
   // Without a title, a copy that was entered with no ISBN cannot be ruled out.
   const allClear = matches.length === 0 && t(title ? 'result.notOwned' : 'result.isbnNotOwned');
@@ -54,7 +54,6 @@ export function ScanResult({ isbn, onDone }: { isbn: string; onDone(): void }): 
     onDone();
   }
 
-  const quickSave = claims ? t('result.claim') : isUnanswered && t('result.saveBare');
   const formLabel = sameIsbn || isOwned ? 'addAnother' : title ? 'add' : 'enter';
   return (
     <Column testID="scan-result">
@@ -69,18 +68,18 @@ export function ScanResult({ isbn, onDone }: { isbn: string; onDone(): void }): 
         </Panel>
       )}
       <Inline wrap>
-        {quickSave && (
+        {isUnanswered && (
           <Action
             grow
             kind="main"
-            label={quickSave}
+            label={t('result.saveBare')}
             busy={isSaving}
             onPress={() => void saveNow()}
           />
         )}
         <Action
           grow
-          kind={quickSave || isOwned ? 'plain' : 'main'}
+          kind={isUnanswered || isOwned || sameIsbn ? 'plain' : 'main'}
           label={t(`result.${formLabel}`)}
           onPress={openForm}
         />

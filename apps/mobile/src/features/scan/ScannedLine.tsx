@@ -14,7 +14,7 @@ interface Props extends PropsWithChildren {
 
 /** A scanned book, which may have no title yet. Children go under its ISBN. */
 export function ScannedLine({
-  entry: { scanned, details },
+  entry: { scanned, details, isSaved },
   isLooking,
   children,
 }: Props): ReactElement {
@@ -36,7 +36,7 @@ export function ScannedLine({
           ) : null}
           <Txt type="caption">{t('result.isbn', { isbn: scanned.isbn })}</Txt>
         </Column>
-        <BadgeRow badges={details} />
+        {isSaved && <BadgeRow badges={details} />}
         {children}
       </Column>
     </Inline>
