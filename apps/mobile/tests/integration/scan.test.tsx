@@ -10,9 +10,10 @@ import { deviceStorage } from '../../src/platform/storage';
 import { ScanScreen } from '../../src/screens/scan/ScanScreen';
 import { SMALL_LIBRARY } from '../e2e/support/books';
 import { signInWith } from './support/account';
-import { phone, sendFrame, sendSystemCode, startCamera } from './support/phoneCamera';
+import { phone, resetPhone, sendFrame, sendSystemCode, startCamera } from './support/visionCamera';
 
-jest.mock('react-native-vision-camera', () => require('./support/phoneCamera').library);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+beforeEach(resetPhone);
 
 const OWNED = '9780316000017';
 const Stack = createNativeStackNavigator();
@@ -40,7 +41,13 @@ async function hold(code: string, frames: number) {
 test('the phone’s frames are decoded, and an owned book is recognised with no server', async () => {
   await openScan();
   const image = photographBarcode(OWNED, { defocus: 1.5 });
-  while (buzz.mock.calls.length === 0) await sendFrame(image);
+  await waitFor(
+    async () => {
+      await sendFrame(image);
+      expect(buzz).toHaveBeenCalled();
+    },
+    { timeout: 30_000 },
+  );
   expect(await screen.findByText('You already own 2 copies of this book')).toBeTruthy();
 });
 

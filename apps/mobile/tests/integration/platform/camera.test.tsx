@@ -1,9 +1,10 @@
 import { act, render } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 import { CameraFeed } from '../../../src/platform/camera';
-import { phone, sendFrame, sendSystemCode, startCamera } from '../support/phoneCamera';
+import { phone, resetPhone, sendFrame, sendSystemCode, startCamera } from '../support/visionCamera';
 
-jest.mock('react-native-vision-camera', () => require('../support/phoneCamera').library);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+beforeEach(resetPhone);
 
 const NUMBERED = {
   width: 8,

@@ -15,6 +15,6 @@ jest.mock('../../../src/platform/notifier', () => require('./notifier'));
 jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
 jest.mock('react-native-blob-util', () => ({ fs: require('./blobUtil').fs }));
 jest.mock('react-native-nitro-image', () => require('./nitroImage'));
-jest.mock('react-native-vision-camera', () => require('./visionCamera'));
+jest.mock('react-native-vision-camera', () => require('./visionCamera').library);
 require('../../../node_modules/@react-native-documents/picker/jest/build/jest/setup');
 require('../../../src/locales/i18n');
