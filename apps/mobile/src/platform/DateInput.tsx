@@ -1,10 +1,11 @@
+import { instantAt, localDate } from '@bookbox/rules';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import moment from 'moment';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Platform, Pressable, Text } from 'react-native';
 import { dateLabel } from '../locales/dates';
 import { usePalette } from '../theme/palette';
 import type { DateInputProps } from './DateInput.types';
+import { deviceZone } from './zone';
 
 /** The system's date picker: a dialog on Android, a calendar under the field on iOS. */
 export function DateInput({
@@ -16,8 +17,10 @@ export function DateInput({
 }: DateInputProps): ReactElement {
   const palette = usePalette();
   const [expanded, setExpanded] = useState(false);
-  const shown = (value ? moment(value) : moment()).toDate();
-  const pick = (date: Date): void => onChange(moment(date).format('YYYY-MM-DD'));
+  // Hermes keeps the local offset it started with, while the picker follows a travelling phone.
+  const zone = useMemo(deviceZone, []);
+  const shown = value ? new Date(instantAt(value, zone, 12)) : new Date();
+  const pick = (date: Date): void => onChange(localDate(date.getTime(), zone));
   const picker = {
     value: shown,
     mode: 'date',

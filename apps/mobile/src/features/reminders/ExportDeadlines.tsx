@@ -10,7 +10,8 @@ import { showToast } from '../../state/toasts';
 import { readBoxes } from '../skips/useBoxes';
 import { calendarWords } from './wording';
 
-export function ExportDeadlines(): ReactElement {
+/** `brief` shortens the label, to share a row with two other actions. */
+export function ExportDeadlines({ brief }: { brief?: boolean }): ReactElement {
   const { t } = useTranslation('reminders');
   const save = async (): Promise<void> => {
     const clock = useClock.getState();
@@ -29,5 +30,12 @@ export function ExportDeadlines(): ReactElement {
       showToast({ tone: 'error', text: t('calendar.failed') });
     }
   };
-  return <Action icon={CalendarPlus} label={t('calendar.export')} onPress={save} />;
+  return (
+    <Action
+      icon={CalendarPlus}
+      label={t(brief ? 'calendar.title' : 'calendar.export')}
+      aria-label={t('calendar.export')}
+      onPress={save}
+    />
+  );
 }

@@ -26,7 +26,7 @@ export function ReminderBanner(): ReactElement | null {
   const dismiss = (): Promise<void> => useDismissed.setState({ [obstacle]: true }).catch(() => {});
   return (
     <AccessNotice obstacle={obstacle}>
-      {inBrowser && hasBox && <ExportDeadlines />}
+      {inBrowser && hasBox && <ExportDeadlines brief={obstacle === 'unasked'} />}
       {!stays && <Action kind="quiet" label={t('notice.dismiss')} onPress={dismiss} />}
     </AccessNotice>
   );
