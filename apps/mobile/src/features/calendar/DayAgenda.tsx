@@ -1,5 +1,5 @@
 import { firstBusyDay, type Agenda } from '@bookbox/rules';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
@@ -14,9 +14,13 @@ interface Props {
   onChoose(date: string): void;
 }
 
+/** As many rows as fit under the grid. A busier day's others are drawn a moment later. */
+const FIRST_ROWS = 4;
+
 export function DayAgenda({ date, agenda, zone, onChoose }: Props): ReactElement {
   const { t } = useTranslation('calendar');
-  const items = agenda.get(date);
+  const all = agenda.get(date);
+  const items = useDeferredValue(date, '') === date ? all : all?.slice(0, FIRST_ROWS);
   const next = firstBusyDay(agenda, date);
   return (
     <Part title={dateLabel(date, 'spoken')}>

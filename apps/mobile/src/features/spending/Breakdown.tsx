@@ -7,7 +7,7 @@ import {
   type Total,
 } from '@bookbox/rules';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRecords, useSettings } from '../../api/records';
@@ -26,7 +26,7 @@ function Amount({ total }: { total: Total }): ReactElement {
   );
 }
 
-export function BoxBreakdown({ spending }: { spending: Spending }): ReactElement | null {
+function BoxBreakdown({ spending }: { spending: Spending }): ReactElement | null {
   const { t } = useTranslation('spending');
   const navigation = useNavigation();
   const boxes = spendingByBox(spending.cycles, useRecords('subscriptions'), useSettings());
@@ -51,7 +51,7 @@ export function BoxBreakdown({ spending }: { spending: Spending }): ReactElement
   );
 }
 
-export function PreorderBreakdown({ spending }: { spending: Spending }): ReactElement {
+function PreorderBreakdown({ spending }: { spending: Spending }): ReactElement {
   const { t } = useTranslation('spending');
   const navigation = useNavigation();
   const charges = spendingByPreorder(spending.charges, useSettings());
@@ -78,5 +78,15 @@ export function PreorderBreakdown({ spending }: { spending: Spending }): ReactEl
     </Part>
   );
 }
+
+/** A period's spending by box and by preorder. */
+export const Breakdown = memo(function Breakdown(props: { spending: Spending }): ReactElement {
+  return (
+    <>
+      <BoxBreakdown {...props} />
+      <PreorderBreakdown {...props} />
+    </>
+  );
+});
 
 const styles = StyleSheet.create({ amount: { maxWidth: '45%', textAlign: 'right' } });

@@ -9,9 +9,10 @@ import {
   today,
   type Ledger,
   type PeriodUnit,
+  type Spending,
 } from '@bookbox/rules';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '../../api/records';
 import { Fact } from '../../components/Fact';
@@ -22,7 +23,7 @@ import { Panel } from '../../components/Panel';
 import { Stepper } from '../../components/Stepper';
 import { monthLabel } from '../../locales/dates';
 import { useClock } from '../../state/clock';
-import { BoxBreakdown, PreorderBreakdown } from './Breakdown';
+import { Breakdown } from './Breakdown';
 import { MissingRates } from './MissingRates';
 import { MonthChart } from './MonthChart';
 import { PeriodTotals } from './PeriodTotals';
@@ -40,7 +41,9 @@ export function SpendingReport({ ledger }: { ledger: Ledger }): ReactElement {
 
   const allTime = useMemo(() => spendingIn('', ledger, settings), [ledger, settings]);
   const bars = useMemo(() => monthBars(year, ledger, settings), [year, ledger, settings]);
-  const spending = spendingIn(period, ledger, settings);
+  const spending = useMemo(() => spendingIn(period, ledger, settings), [period, ledger, settings]);
+  // The long lists start below the fold, so the totals paint without waiting for them.
+  const listed = useDeferredValue<Spending | null>(spending, null);
   const missing = missingRates(allTime);
   const { back, forward } = neighbourMonths(month, unit, ledger, thisMonth);
 
@@ -82,8 +85,7 @@ export function SpendingReport({ ledger }: { ledger: Ledger }): ReactElement {
           </Inline>
         </Panel>
       </Column>
-      <BoxBreakdown spending={spending} />
-      <PreorderBreakdown spending={spending} />
+      {listed && <Breakdown spending={listed} />}
     </>
   );
 }
