@@ -83,13 +83,24 @@ export const overlayColours = {
   found: '#62d99a',
 } as const;
 
+/** A side of the 3D book that no photo shows. */
+export const UNPHOTOGRAPHED_GREY = '#8a8a8a';
+
+/** For drawing a book's pages where there is no photo of them. */
+export const pageColours = {
+  paper: '#efe7d3',
+  shade: 'rgba(60, 40, 10, 0.25)',
+  gilt: '#d9ae45',
+} as const;
+
 /** A book without a photo is drawn in a hue that its title always gives. */
-export function coverColours(title: string): { top: string; middle: string; bottom: string } {
+export function coverColours(title: string): Record<'top' | 'middle' | 'bottom' | 'spray', string> {
   let hue = 0;
   for (let at = 0; at < title.length; at++) hue = (hue * 31 + title.charCodeAt(at)) % 359;
   return {
     top: `hsl(${hue}, 42%, 28%)`,
     middle: `hsl(${hue}, 36%, 17%)`,
     bottom: `hsl(${(hue + 30) % 360}, 30%, 9%)`,
+    spray: `hsl(${hue}, 58%, 56%)`,
   };
 }

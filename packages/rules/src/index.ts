@@ -11,3 +11,4 @@ export * from './time/zones';
 export * from './skips';
 export * from './photos/photoSets';
 export * from './scan';
+export * from './photos/bookModel';

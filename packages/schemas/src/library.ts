@@ -13,6 +13,7 @@ export const isbn13Schema = z.string().regex(/^97[89]\d{10}$/, 'Not an ISBN-13')
 
 export const SIGNED_KINDS = ['hand', 'tipped_in', 'bookplate', 'printed'] as const;
 export const EDGE_KINDS = ['solid', 'stencilled', 'printed', 'gilded'] as const;
+export const DISPLAYS = ['spine', 'edges'] as const;
 export const IMPORT_SOURCES = ['goodreads', 'storygraph', 'csv'] as const;
 export type ImportSource = (typeof IMPORT_SOURCES)[number];
 
@@ -46,9 +47,14 @@ export const copySchema = z.object({
   ...badgesSchema.shape,
   read: z.boolean().default(false),
   shelfIds: z.array(idSchema).max(MAX_SHELVES_PER_COPY).default([]),
-  /** Fractional, so that a move between two neighbours is one edit. Null until first moved. */
-  shelfOrder: z.number().nullable().default(null),
-  display: z.enum(['spine', 'edges']).default('spine'),
+  /** Text, since there is always another text between two, so a move is one edit. Null until then. */
+  shelfOrder: z
+    .string()
+    .max(2000, 'Too many books have been moved into this gap. Choose another place.')
+    .regex(/^[ -~]+$/, 'Use printable ASCII')
+    .nullable()
+    .default(null),
+  display: z.enum(DISPLAYS).default('spine'),
   acquiredVia: z.enum(['box', 'preorder', 'other']).default('other'),
   addedAt: instantSchema.nullable().default(null),
   /** False for an imported row that neither the file nor the user has marked as owned. */

@@ -7,7 +7,7 @@ export interface BulkEdit {
   badges?: Partial<Record<BadgeKind, boolean>>;
   /** By shelf id: onto it, or off it. */
   shelves?: Record<string, boolean>;
-  fields?: Partial<Pick<Copy, 'signedKind' | 'edgeKind' | 'read' | 'owned'>>;
+  fields?: Partial<Pick<Copy, 'signedKind' | 'edgeKind' | 'read' | 'owned' | 'display'>>;
 }
 
 /** The copy as the edit leaves it. A badge that it has already keeps its own kind or number. */

@@ -11,3 +11,5 @@ export * from './forms';
 export * from './isbn';
 export * from './names';
 export * from './seriesProgress';
+export * from './shelfLayout';
+export * from './shelfOrder';

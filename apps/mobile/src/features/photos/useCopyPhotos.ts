@@ -8,9 +8,14 @@ import { useRecord, useRecords } from '../../api/records';
 const NO_PHOTOS: FaceSet<Photo> = {};
 const indexOnce = perRecord(indexPhotos);
 
+/** The user's own photos, by copy. */
+export function usePhotoSets(): ReadonlyMap<string, FaceSet<Photo>> {
+  return indexOnce(useRecords('photos'));
+}
+
 /** The user's own photos of a copy. `usePhotoImage` gives the image of each. */
 export function useCopyPhotos(copyId: string): FaceSet<Photo> {
-  return indexOnce(useRecords('photos')).get(copyId) ?? NO_PHOTOS;
+  return usePhotoSets().get(copyId) ?? NO_PHOTOS;
 }
 
 export interface ShownPhotos {

@@ -17,3 +17,5 @@ export { reminders } from './reminders';
 export { skips } from './skips';
 export { subscription } from './subscription';
 export { scan } from './scan';
+export { viewer } from './viewer';
+export { shelf } from './shelf';

@@ -5,6 +5,7 @@ import { scanRoutes } from './scan';
 import { skipRoutes } from './skips';
 import { photoRoutes } from './photos';
 import { spendingRoutes } from './spending';
+import { showcaseRoutes } from './showcase';
 import { reminderRoutes } from './reminders';
 
 /** Every screen above the tabs, with the path that links to it. One file an area. */
@@ -15,6 +16,7 @@ export const stackRoutes = {
   ...scanRoutes,
   ...membershipRoutes,
   ...photoRoutes,
+  ...showcaseRoutes,
   ...spendingRoutes,
   ...reminderRoutes,
 };

@@ -13,6 +13,7 @@ jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-keychain', () => require('./keychain'));
 jest.mock('../../../src/platform/notifier', () => require('./notifier'));
 jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
+jest.mock('book-page', () => ({ html: '<!doctype html>' }), { virtual: true });
 jest.mock('react-native-blob-util', () => ({ fs: require('./blobUtil').fs }));
 jest.mock('react-native-nitro-image', () => require('./nitroImage'));
 jest.mock('react-native-vision-camera', () => require('./visionCamera').library);

@@ -2,6 +2,7 @@ import { space } from '@bookbox/design';
 import { type Face, FACES } from '@bookbox/schemas';
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,7 +18,7 @@ import { UploadNotice } from './UploadNotice';
 
 /** The Photos section of a copy's screen. */
 export function CopyPhotos({ copyId }: { copyId: string }): ReactElement {
-  const { t } = useTranslation('photos');
+  const { t } = useTranslation(['photos', 'viewer']);
   const navigation = useNavigation();
   const own = Object.values(useCopyPhotos(copyId));
   const { faces, credit } = useShownPhotos(copyId);
@@ -52,6 +53,13 @@ export function CopyPhotos({ copyId }: { copyId: string }): ReactElement {
             />
           ))}
         </Inline>
+      )}
+      {(hasOwn || credit) && (
+        <Action
+          icon={Rotate3d}
+          label={t('viewer:open')}
+          onPress={() => navigation.navigate('Viewer', { copyId })}
+        />
       )}
       <UploadNotice photos={own} />
       {own.length < FACES.length && (

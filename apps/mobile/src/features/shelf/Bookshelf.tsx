@@ -1,0 +1,31 @@
+import type { Book } from '@bookbox/rules';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../components/Flex';
+import { Txt } from '../../components/Txt';
+import { ChosenBook } from './ChosenBook';
+import { moveBook } from './shelfEdits';
+import { ShelfRow } from './ShelfRow';
+import { TurnAll } from './TurnAll';
+
+export function Bookshelf({ row }: { row: readonly Book[] }): ReactElement {
+  const { t } = useTranslation('shelf');
+  const [chosenId, choose] = useState<string>();
+  const at = row.findIndex(({ copy }) => copy.id === chosenId);
+  const book = row[at];
+  const move = (copyId: string, to: number): void =>
+    void moveBook(row, copyId, to).then(() => choose(copyId));
+  return (
+    <Column>
+      <ShelfRow row={row} chosen={at} onChoose={choose} onMove={move} />
+      {book ? (
+        <ChosenBook book={book} at={at} total={row.length} onMove={move} />
+      ) : (
+        <Txt type="small" ink="faint" centred>
+          {t('hint')}
+        </Txt>
+      )}
+      <TurnAll row={row} />
+    </Column>
+  );
+}

@@ -1,0 +1,1 @@
+export { BookScene as BookCanvas } from './BookScene';
