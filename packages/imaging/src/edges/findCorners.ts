@@ -17,7 +17,7 @@ const SHORTLIST = 80;
 /** Below this, the best outline is more often a pattern in the table than a book. */
 const LEAST_SCORE = 9;
 /** Planks and table edges run off the picture, so an outline closed by its border needs more. */
-const MORE_FOR_A_BORDER = 5;
+const MORE_FOR_A_BORDER = 3;
 
 // The weights were fitted by logistic ranking on generated scenes and photographs (docs/photos.md).
 function sideScore(outline: Outline, { width, height }: Planes): number {
