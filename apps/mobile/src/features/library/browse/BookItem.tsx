@@ -56,7 +56,6 @@ export const BookItem = memo(function BookItem({
       {isTile ? (
         <View style={styles.tile}>
           <View style={styles.words}>
-            {' '}
             <Txt type="smallStrong" numberOfLines={1}>
               {title}
             </Txt>
@@ -66,7 +65,7 @@ export const BookItem = memo(function BookItem({
             <Txt type="caption" numberOfLines={1}>
               {[edition.boxName, note].filter(Boolean).join(' · ')}
             </Txt>
-          </View>{' '}
+          </View>
           <CopyCover book={book}>
             <BadgeRow badges={copy} />
           </CopyCover>
