@@ -95,7 +95,7 @@ describe('never inventing a book', () => {
       let [step, count] = [steps.next(), 0];
       for (; !step.done; count++) step = steps.next();
       expect(step.value).toBeNull();
-      expect(count).toBeLessThanOrEqual(16);
+      expect(count).toBeLessThanOrEqual(14);
     }
   });
 

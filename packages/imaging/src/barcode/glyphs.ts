@@ -16,6 +16,8 @@ export interface GlyphSet {
   energies: number[];
   /** What each pair of neighbours adds to the squared error by blurring into one another. */
   overlaps: Float64Array;
+  /** The most that overlaps differ by: a digit further behind than this can never catch up. */
+  slack: number;
   guards: Float64Array;
   /** The samples by which a shape overhangs its digit on each side. */
   overhang: number;
@@ -31,14 +33,25 @@ export function drawGlyphs(optics: Optics): GlyphSet {
     drawBars(edges, optics, -overhang / SAMPLES_PER_MODULE, PITCH + 2 * overhang),
   );
   const overlaps = zeros(GLYPHS * GLYPHS);
+  let [least, most] = [Infinity, 0];
   shapes.forEach((shape, left) => {
     const tail = shape.subarray(PITCH);
     for (let right = left < 20 ? 0 : 20; right < (left < 20 ? 20 : GLYPHS); right++) {
-      overlaps[left * GLYPHS + right] = 2 * dot(tail, shapes[right]!);
+      const overlap = 2 * dot(tail, shapes[right]!);
+      overlaps[left * GLYPHS + right] = overlap;
+      least = Math.min(least, overlap);
+      most = Math.max(most, overlap);
     }
   });
   const guards = drawBars(GUARD_EDGES, optics, -QUIET, TRACE_LENGTH);
-  return { shapes, energies: shapes.map((shape) => dot(shape, shape)), overlaps, guards, overhang };
+  return {
+    shapes,
+    energies: shapes.map((shape) => dot(shape, shape)),
+    overlaps,
+    slack: most - least,
+    guards,
+    overhang,
+  };
 }
 
 /**
@@ -51,10 +64,11 @@ export interface DigitCosts {
   /** Ten for each drawn digit. */
   digits: Float64Array;
   overlaps: Float64Array;
+  slack: number;
 }
 
 export function scoreDigits(dark: Float64Array, glyphs: GlyphSet, lead: number): DigitCosts {
-  const { shapes, energies, guards, overhang, overlaps } = glyphs;
+  const { shapes, energies, guards, overhang, overlaps, slack } = glyphs;
   const rest = zeros(TRACE_LENGTH);
   for (let i = 0; i < TRACE_LENGTH; i++) rest[i] = dark[i]! - guards[i]!;
   const digits = zeros(DRAWN_DIGITS * 10);
@@ -66,7 +80,7 @@ export function scoreDigits(dark: Float64Array, glyphs: GlyphSet, lead: number):
         energies[first + digit]! - 2 * dot(shapes[first + digit]!, under);
     }
   }
-  return { lead, base: dot(rest, rest), digits, overlaps };
+  return { lead, base: dot(rest, rest), digits, overlaps, slack };
 }
 
 /** The overlaps into `place`: `[before * GLYPHS + digit]`. A guard keeps its neighbours apart. */

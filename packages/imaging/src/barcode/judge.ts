@@ -50,7 +50,10 @@ export function judge(totals: Float64Array, settled: Fit[]): Verdict | null {
     for (const code of contenders(from)) {
       if (tried.has(code)) continue;
       tried.add(code);
-      valid.push(refine(totals, refine(totals, compare(totals, { ...from, code }))));
+      const fit = compare(totals, { ...from, code });
+      // Sharp bars pin the warp down, so no refitting saves a code that is this far behind.
+      const isBeaten = from.optics.blur < 0.9 && misfit(fit) > 8 * misfit(from);
+      valid.push(isBeaten ? fit : refine(totals, refine(totals, fit)));
     }
   };
   enter(settled[0]!);

@@ -15,21 +15,21 @@ const BANDS: Band[] = [
   { offset: 0, thickness: 0.1, slant: -0.5 },
 ];
 
+const THOROUGH_LINES = 4;
 const FIRST_BANDS = BANDS.slice(0, 3);
 
 /** One scanline this sure is believed. Below it, a second scanline must agree. */
 const SURE = 1.6;
 
-/** At most 16 scanlines a frame, the likeliest first. */
+/** At most 14 scanlines a frame, the likeliest first. */
 function* scanlines(image: LuminanceImage): Generator<Scanline> {
   const reach = Math.max(1, Math.round(Math.sqrt(image.width * image.height) / 400));
   const [first, second] = locateStripes(image, reach);
   if (first) for (const band of BANDS) yield takeScanline(image, first, band);
   if (second) for (const band of FIRST_BANDS) yield takeScanline(image, second, band);
   // Very fine bars, or very blurred ones, show only at another scale.
-  const [third, fourth] = locateStripes(image, reach > 1 ? Math.floor(reach / 2) : 3);
+  const [third] = locateStripes(image, reach > 1 ? Math.floor(reach / 2) : 3);
   if (third) for (const band of FIRST_BANDS) yield takeScanline(image, third, band);
-  if (fourth) for (const band of BANDS.slice(0, 2)) yield takeScanline(image, fourth, band);
 }
 
 /**
@@ -45,8 +45,8 @@ export function* readBarcodeInSteps(
   for (const line of scanlines(image)) {
     let verdict = readSharpLine(line, otherProduct);
     if (!otherProduct) {
-      verdict ??= readBlurredLine(line, BOOK_LEAD);
-      if (lines++ < 2) verdict ??= readBlurredLine(line, UPC_LEAD);
+      verdict ??= readBlurredLine(line, { lead: BOOK_LEAD, thorough: lines < THOROUGH_LINES });
+      if (lines++ < 2) verdict ??= readBlurredLine(line, { lead: UPC_LEAD, thorough: false });
     }
     if (verdict && verdict.confidence >= 1) {
       const { code, confidence } = verdict;

@@ -4,7 +4,7 @@ import { byMisfit, compare, misfit, refine, type Fit, type Hypothesis } from './
 import { drawGlyphs, scoreDigits } from './glyphs';
 import { judge, type Verdict } from './judge';
 import type { Scanline } from './scanline';
-import { guessCodes } from './search';
+import { guessCodes, type Search } from './search';
 import { localMean, runningTotals } from './signal';
 import { findSpans, type Span } from './spans';
 import { codeEdges, MODULES } from './symbology';
@@ -50,14 +50,14 @@ export function readSharpLine(line: Scanline, known: string | null): Verdict | n
 const sameSpan = (a: Span, b: Span): boolean =>
   Math.abs(a.start - b.start) + Math.abs(a.end - b.end) < (a.end - a.start) / MODULES;
 
-/** Searches blurred bars for a code with this first digit. The verdict may name any code. */
-export function readBlurredLine(line: Scanline, lead: number): Verdict | null {
+/** Searches blurred bars for one kind of code. The verdict may name any code. */
+export function readBlurredLine(line: Scanline, search: Search): Verdict | null {
   const totals = runningTotals(line.light);
   const spans = [...findSpans(line, 1, 3), ...findSpans(line, 3, 2)].filter(
     (span, index, all) => all.findIndex((other) => sameSpan(span, other)) === index,
   );
   const fits: Fit[] = [];
-  for (const guess of guessCodes(totals, spans, lead)) {
+  for (const guess of guessCodes(totals, spans, search)) {
     const fit = settle(totals, guess);
     fits.push(fit);
     if (misfit(fit) < CLOSE_FIT && hasRightCheckDigit(fit.code)) break;

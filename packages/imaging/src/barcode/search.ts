@@ -9,6 +9,12 @@ import { moduleSize, TRACE_LENGTH, traceAlong, warpBetween, type Warp } from './
 export const BOOK_LEAD = 9;
 export const UPC_LEAD = 0;
 
+export interface Search {
+  lead: number;
+  /** Also tries strong perspective and poor first matches, at several times the cost. */
+  thorough: boolean;
+}
+
 const SMALL_BENDS = [0, -1, 1];
 const LARGE_BENDS = [2, 3, 4, 5, 6.2, 7.5].flatMap((bend) => [-bend, bend]);
 // In modules: a curved cover, one end, the other end, perspective, and a curved cover again.
@@ -20,7 +26,7 @@ const MOVES = [
   [0, 0, 0, 0.5],
 ];
 // Scores above which the next, dearer stage almost never finds a code.
-const WORTH = { sweeping: 0.6, adjusting: 0.48, settling: 0.35 };
+const WORTH = { pursuing: 0.43, sweeping: 0.6, adjusting: 0.48, settling: 0.35 };
 const GOOD_ENOUGH = 0.15;
 
 interface Start extends Hypothesis {
@@ -64,7 +70,7 @@ const lensFor = ({ edgeCount }: Span): Lens =>
 export function* guessCodes(
   totals: Float64Array,
   spans: Span[],
-  lead: number,
+  { lead, thorough }: Search,
 ): Generator<Hypothesis> {
   const starts: Start[] = [];
   const sweep = ({ start, end }: Span, lens: Lens, bends: number[]): number => {
@@ -82,6 +88,7 @@ export function* guessCodes(
 
   const glances = spans.map((span) => sweep(span, lensFor(span), SMALL_BENDS));
   const least = Math.min(...glances);
+  if (!thorough && least > WORTH.pursuing) return;
   spans.forEach((span, index) => {
     if (least < GOOD_ENOUGH || (index > 0 && glances[index] !== least)) return;
     // Sharp bars match nothing at the wrong bend, so a poor glance says little about them.
