@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import { boxState, isKnownZone, opensAt, reminderTimes, splitByDecision } from '@bookbox/rules';
+import { boxState, opensAt, reminderTimes, splitByDecision } from '@bookbox/rules';
 import {
   cycleId,
   cycleSchema,
   DECISIONS,
+  isKnownZone,
   monthSchema,
   settingsSchema,
   subscriptionSchema,

@@ -1,3 +1,4 @@
+import moment from 'moment-timezone';
 import { z } from 'zod';
 import {
   dateSchema,
@@ -18,13 +19,11 @@ export const CANCEL_COUNTS = ['per_year', 'in_a_row'] as const;
 
 export const dayOfMonthSchema = wholeNumberSchema(1, 28);
 
-function isTimeZone(name: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone: name });
-    return /^[A-Za-z]/.test(name);
-  } catch {
-    return false;
-  }
+const ZONE_NAMES = new Set(moment.tz.names());
+
+/** Asks the zone rules that ship with the app. `Intl` knows other names on each phone, and "BST". */
+export function isKnownZone(name: string): boolean {
+  return ZONE_NAMES.has(name);
 }
 
 /**
@@ -39,7 +38,11 @@ export const policyFieldsSchema = z
     windowOpenDay: dayOfMonthSchema.nullable(),
     deadlineDay: dayOfMonthSchema,
     daysBeforeCharge: wholeNumberSchema(0, 27),
-    timeZone: z.string().max(64).refine(isTimeZone, 'Pick a time zone').nullable(),
+    timeZone: z
+      .string()
+      .max(64)
+      .refine(isKnownZone, 'Pick a time zone, such as Europe/London')
+      .nullable(),
     maxSkipsPerYear: wholeNumberSchema(0, 12).nullable(),
     yearBasis: z.enum(YEAR_BASES),
     maxSkipsInRow: wholeNumberSchema(0, 36).nullable(),

@@ -1,17 +1,11 @@
-import { findNamesake, isKnownZone, readIsbn, rebasePlanEdit } from '@bookbox/rules';
-import type { PlanTerms, ProposedChange, SharedKind } from '@bookbox/schemas';
+import { findNamesake, readIsbn, rebasePlanEdit } from '@bookbox/rules';
+import type { ProposedChange, SharedKind } from '@bookbox/schemas';
 import type { RecordStore } from '../records/store';
 
 const GONE = 'What this changes is no longer in the catalog.';
 const NO_SUCH_BOX = 'That box is not in the catalog.';
 const OVERTAKEN =
   'Another edit has changed the same rules since this one was made. Make it again from the present policy.';
-
-/** `Intl` lets through names such as "BST", which it takes for Bangladesh and the rules do not know. */
-function unknownZone(terms: PlanTerms | undefined): string | null {
-  const zone = terms?.policy.timeZone;
-  return zone && !isKnownZone(zone) ? `${zone} is not a time zone such as Europe/London.` : null;
-}
 
 /** Why the change cannot go into the catalog as it now stands, or null when it can. */
 export function obstacleTo(store: RecordStore, change: ProposedChange): string | null {
@@ -22,12 +16,12 @@ export function obstacleTo(store: RecordStore, change: ProposedChange): string |
     case 'box': {
       const twin = findNamesake(store.list(null, 'boxes'), change.box.name, change.corrects);
       if (twin) return `${twin.name} is already in the catalog.`;
-      return lacks('boxes', change.corrects) ? GONE : unknownZone(change.terms);
+      return lacks('boxes', change.corrects) ? GONE : null;
     }
     case 'policy': {
       const plan = store.get(null, 'plans', change.planId);
       if (!plan) return GONE;
-      return rebasePlanEdit(change, plan) ? unknownZone(change.after) : OVERTAKEN;
+      return rebasePlanEdit(change, plan) ? null : OVERTAKEN;
     }
     case 'edition': {
       const reading = readIsbn(change.edition.isbn);

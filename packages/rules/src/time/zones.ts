@@ -19,10 +19,6 @@ function zoneNamed(name: string): moment.MomentZone {
   return zone;
 }
 
-export function isKnownZone(name: string): boolean {
-  return moment.tz.zone(name) !== null;
-}
-
 export function zoneNames(): string[] {
   return moment.tz.names();
 }
