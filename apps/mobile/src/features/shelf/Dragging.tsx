@@ -106,11 +106,11 @@ export function Dragging({ row, starts, scroll, onMove, children }: Props): Reac
 
   return (
     <GestureDetector gesture={drag} touchAction="manipulation">
-      <View style={styles.frame}>
+      <View testID="draggable" style={styles.frame}>
         {children}
         {carried && (
-          <View aria-hidden testID="carried" style={styles.over}>
-            <Animated.View style={[styles.book, bookPlace]}>
+          <View aria-hidden style={styles.over}>
+            <Animated.View testID="carried" style={[styles.book, bookPlace]}>
               <StandingBook book={carried} />
             </Animated.View>
             <Animated.View style={[styles.bar, barPlace]} />
