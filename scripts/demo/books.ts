@@ -17,7 +17,9 @@ const FIRST_TITLES = [
   'The Exceedingly Long and Mostly True Account of a Goose Who Would Be Queen',
 ];
 const MOODS = 'Reluctant Clockwork Borrowed Upside-Down Whispering Forgetful Unlicensed'.split(' ');
-const HEROES = 'Badger Archivist Teapot Heron Wyvern Umbrella Turnip Ferryman Oracle Owl'.split(' ');
+const HEROES = 'Badger Archivist Teapot Heron Wyvern Umbrella Turnip Ferryman Oracle Owl'.split(
+  ' ',
+);
 const PLACES = 'Nowhere Fogmarket Elsewhen Underhedge Tuesday Mothgate Yonder'.split(' ');
 const ENDINGS = ['', ' Returns', ' Regrets It'];
 const AUTHORS = [
@@ -40,7 +42,8 @@ function titleOf(n: number): string {
   const place = Math.floor(n / (MOODS.length * HEROES.length));
   const ending = nth(ENDINGS, Math.floor(place / PLACES.length));
   return (
-    FIRST_TITLES[n] ?? `The ${nth(MOODS, n)} ${nth(HEROES, n)} of ${nth(PLACES, n + place)}${ending}`
+    FIRST_TITLES[n] ??
+    `The ${nth(MOODS, n)} ${nth(HEROES, n)} of ${nth(PLACES, n + place)}${ending}`
   );
 }
 

@@ -17,7 +17,11 @@ const DRAWINGS: Record<Face, (scene: Scene) => string> = {
   jacket_spine: (scene) => sky(scene) + land(scene) + moon(scene, 0.92, 14),
   jacket_back: (scene) => sky(scene) + stars(scene, 90, 11) + land(scene) + frame(scene, 22),
   bare_front: (scene) =>
-    cloth(scene) + stars(scene, 60, 12) + moon(scene, 0.5, 90) + frame(scene, 26) + frame(scene, 38),
+    cloth(scene) +
+    stars(scene, 60, 12) +
+    moon(scene, 0.5, 90) +
+    frame(scene, 26) +
+    frame(scene, 38),
   bare_spine: (scene) => cloth(scene) + moon(scene, 0.9, 16) + frame(scene, 12),
   fore_edge: (scene) =>
     sky(scene, 16) + stars(scene, 26, 16) + moon(scene, 0.3, 30) + land(scene) + leaves(scene),

@@ -68,7 +68,8 @@ export function land(scene: Scene): string {
     n,
   );
   return repeat(4, (layer) => {
-    const y = (x: number): number => height * (0.6 + layer * 0.075) + outline(x + layer * 83 + n * 50);
+    const y = (x: number): number =>
+      height * (0.6 + layer * 0.075) + outline(x + layer * 83 + n * 50);
     const points = repeat(width / 2 + 1, (i) => `L${i * 2} ${y(i * 2)}`);
     const fill = tint(scene, 0.7 - layer * 0.22, 38 - layer * 9);
     return `<path d="M0 ${height}${points}V${height}" fill="${fill}"/>`;
