@@ -130,6 +130,9 @@ test('on a shelf of 500, few books are drawn and a move is one edit', async ({
   await press(page, 'Move to the end');
   await expect(page.getByText('500 of 500')).toBeVisible();
   await expect(slot(page, 'Book 2')).toBeInViewport();
+  await press(page, 'Open copy');
+  await press(page, 'Back');
+  await expect(slot(page, 'Book 2')).toBeInViewport();
   expect((await labels(page)).length).toBeLessThan(50);
   await expect
     .poll(() => stored('copies').filter((copy) => copy.shelfOrder))

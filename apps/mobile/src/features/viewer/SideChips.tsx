@@ -1,3 +1,4 @@
+import { space } from '@bookbox/design';
 import { BOOK_SIDES, type BookSide } from '@bookbox/rules';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,4 +30,6 @@ export const SideChips = memo(function SideChips({ facing, onShow }: Props): Rea
   );
 });
 
-const styles = StyleSheet.create({ chips: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  chips: { justifyContent: 'center', marginHorizontal: -space.lg },
+});

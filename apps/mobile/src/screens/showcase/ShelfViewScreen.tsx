@@ -9,10 +9,11 @@ import { Page } from '../../components/Page';
 import { useBooks } from '../../features/library/useBooks';
 import { Bookshelf } from '../../features/shelf/Bookshelf';
 import { ShelfChoice } from '../../features/shelf/ShelfChoice';
+import { RestWhileHidden } from '../../platform/RestWhileHidden';
 
 type Props = StaticScreenProps<{ shelfId?: string } | undefined>;
 
-export function ShelfViewScreen({ route }: Props): ReactElement {
+function ShelfPage({ route }: Props): ReactElement {
   const { t } = useTranslation(['shelf', 'library']);
   const navigation = useNavigation();
   const shelfId = useRecord('shelves', route.params?.shelfId)?.id;
@@ -40,5 +41,13 @@ export function ShelfViewScreen({ route }: Props): ReactElement {
         />
       )}
     </Page>
+  );
+}
+
+export function ShelfViewScreen(props: Props): ReactElement {
+  return (
+    <RestWhileHidden>
+      <ShelfPage {...props} />
+    </RestWhileHidden>
   );
 }
