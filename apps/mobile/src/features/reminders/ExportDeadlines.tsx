@@ -32,6 +32,7 @@ export function ExportDeadlines({ brief }: { brief?: boolean }): ReactElement {
   };
   return (
     <Action
+      kind={brief ? 'quiet' : 'plain'}
       icon={CalendarPlus}
       label={t(brief ? 'calendar.title' : 'calendar.export')}
       aria-label={t('calendar.export')}

@@ -41,11 +41,11 @@ export const reminders = {
     },
     unsupported: {
       title: 'This browser cannot remind you',
-      text: 'Add your deadlines to your calendar, and it will.',
+      text: 'Your calendar can, if you export the deadlines.',
     },
     tabOnly: {
       title: 'A closed tab cannot remind you',
-      text: 'Add your deadlines to your calendar, and it will.',
+      text: 'Your calendar can, if you export the deadlines.',
     },
     late: {
       title: 'Reminders may be an hour late',

@@ -2,7 +2,7 @@ import type { Change } from '@bookbox/schemas';
 import type { Page } from '@playwright/test';
 
 /**
- * Headless Chromium has nowhere to show a notification, so this plays the browser's part: the
+ * A test can neither see nor click a real notification, so this plays the browser's part: the
  * permission, which the user grants when asked, and a tray that can be read and clicked.
  */
 export async function installTray(page: Page, permission: NotificationPermission = 'granted') {

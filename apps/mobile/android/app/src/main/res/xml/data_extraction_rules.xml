@@ -1,7 +1,7 @@
 <?xml version="1.0" encoding="utf-8"?>
 <!--
   From Android 12, allowBackup="false" does not stop a transfer to a new phone. The sign-in cannot be
-  read there, and a copied edit queue would be sent twice, so a new phone fetches from the server.
+  decrypted there, so a new phone starts empty and fetches from the server.
 -->
 <data-extraction-rules>
     <device-transfer>
