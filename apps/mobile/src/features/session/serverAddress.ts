@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { z } from 'zod';
+import { FIXED_SERVER } from '../../platform/serverAddress';
 
 /** What was typed, as the base of the API: https unless it says otherwise, and without /app/. */
 export const serverAddressSchema = z
@@ -11,7 +12,7 @@ export const serverAddressSchema = z
   .refine((url) => /^https?:\/\/([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?$/.test(url), {
     error: () => t('session:serverInvalid'),
   })
-  // A release build's system blocks plain http, which would only look like a lost connection.
-  .refine((url) => __DEV__ || !url.startsWith('http://'), {
+  // A phone's release build blocks plain http, which would only look like a lost connection.
+  .refine((url) => __DEV__ || FIXED_SERVER !== null || !url.startsWith('http://'), {
     error: () => t('session:serverInsecure'),
   });
