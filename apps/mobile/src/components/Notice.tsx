@@ -2,7 +2,7 @@ import { space, type Tone } from '@bookbox/design';
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Inline } from './Flex';
 import { Glyph } from './Glyph';
@@ -14,6 +14,8 @@ interface Props extends PropsWithChildren {
   icon?: LucideIcon;
   title?: string;
   text?: string;
+  /** Quiet actions at the end of the first row. */
+  trailing?: ReactNode;
   testID?: string;
 }
 
@@ -23,6 +25,7 @@ export function Notice({
   icon,
   title,
   text,
+  trailing,
   children,
   testID,
 }: Props): ReactElement {
@@ -39,10 +42,19 @@ export function Notice({
           ) : null}
           {text ? <Txt type="small">{text}</Txt> : null}
         </Column>
+        {trailing ? (
+          <Inline gap="none" style={styles.trailing}>
+            {trailing}
+          </Inline>
+        ) : null}
       </Inline>
       {children}
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ notice: { padding: space.md, gap: space.sm } });
+const styles = StyleSheet.create({
+  notice: { padding: space.md, gap: space.sm },
+  // Full-size targets that reach into the padding, and so add no height.
+  trailing: { marginVertical: -space.md - 1, marginRight: -space.sm },
+});

@@ -10,8 +10,7 @@ import { showToast } from '../../state/toasts';
 import { readBoxes } from '../skips/useBoxes';
 import { calendarWords } from './wording';
 
-/** `brief` shortens the label, to share a row with two other actions. */
-export function ExportDeadlines({ brief }: { brief?: boolean }): ReactElement {
+export function ExportDeadlines(): ReactElement {
   const { t } = useTranslation('reminders');
   const save = async (): Promise<void> => {
     const clock = useClock.getState();
@@ -30,13 +29,5 @@ export function ExportDeadlines({ brief }: { brief?: boolean }): ReactElement {
       showToast({ tone: 'error', text: t('calendar.failed') });
     }
   };
-  return (
-    <Action
-      kind={brief ? 'quiet' : 'plain'}
-      icon={CalendarPlus}
-      label={t(brief ? 'calendar.title' : 'calendar.export')}
-      aria-label={t('calendar.export')}
-      onPress={save}
-    />
-  );
+  return <Action icon={CalendarPlus} label={t('calendar.export')} onPress={save} />;
 }

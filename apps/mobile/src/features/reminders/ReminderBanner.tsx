@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../api/records';
-import { Action } from '../../components/Action';
 import { notifier } from '../../platform/notifier';
 import { createDeviceStore } from '../../state/deviceStore';
 import { AccessNotice, useObstacle, type Obstacle } from './AccessNotice';
@@ -11,7 +9,6 @@ const useDismissed = createDeviceStore<Partial<Record<Obstacle, true>>>('reminde
 
 /** The Dashboard's word on why a reminder might not come. Nothing when all is well. */
 export function ReminderBanner(): ReactElement | null {
-  const { t } = useTranslation('reminders');
   const obstacle = useObstacle();
   const dismissed = useDismissed();
   const hasBox = useRecords('subscriptions').some(({ status }) => status === 'active');
@@ -25,9 +22,12 @@ export function ReminderBanner(): ReactElement | null {
   // If this cannot be saved the banner comes back, which says as much.
   const dismiss = (): Promise<void> => useDismissed.setState({ [obstacle]: true }).catch(() => {});
   return (
-    <AccessNotice obstacle={obstacle}>
-      {inBrowser && hasBox && <ExportDeadlines brief={obstacle === 'unasked'} />}
-      {!stays && <Action kind="quiet" label={t('notice.dismiss')} onPress={dismiss} />}
+    <AccessNotice
+      obstacle={obstacle}
+      brief={obstacle === 'unasked'}
+      onDismiss={stays ? undefined : dismiss}
+    >
+      {inBrowser && hasBox && <ExportDeadlines />}
     </AccessNotice>
   );
 }

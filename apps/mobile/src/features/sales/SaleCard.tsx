@@ -40,7 +40,7 @@ export function SaleCard({ sale, marked }: { sale: SaleEvent; marked: boolean })
           onPress={() => navigation.navigate('SaleForm', { id: sale.id })}
         />
       </Inline>
-      <Inline spread>
+      <Inline spread wrap>
         <OutsideLink url={sale.url} />
         {stage === 'upcoming' ? (
           <WatchToggle sale={sale} />

@@ -9,7 +9,8 @@ export function WatchNotice(): ReactElement {
   const { t } = useTranslation('community');
   const obstacle = useObstacle();
   const watching = useRecords('watches').length > 0;
-  if (watching && obstacle) return <AccessNotice obstacle={obstacle} />;
+  if (watching && obstacle)
+    return <AccessNotice obstacle={obstacle} brief={obstacle !== 'denied'} />;
   return (
     <Txt type="small" ink="faint" centred>
       {t('sales.alert')}

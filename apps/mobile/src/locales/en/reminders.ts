@@ -34,7 +34,7 @@ export const reminders = {
         'This browser blocks notifications from Book Box. Allow them in its site settings, or let your calendar remind you.',
     },
     unasked: {
-      title: 'Get reminded before each deadline',
+      title: 'Get reminded in time',
       text: 'Book Box needs your permission to send notifications.',
       browser:
         'A browser can remind you only while this tab is open. Your calendar can do it at any time.',
