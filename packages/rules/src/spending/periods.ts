@@ -12,14 +12,17 @@ export function periodOf(month: string, unit: PeriodUnit): string {
 export interface MonthBar {
   month: string;
   spent: Total;
-  /** From 0 to 1, against the year's dearest month. */
+  /** From 0 to 1, against the dearest month shown. */
   height: number;
 }
 
-export function monthBars(year: string, ledger: Ledger, settings: MoneySettings): MonthBar[] {
-  const months = Array.from({ length: 12 }, (_, at) => addMonths(`${year}-01`, at)).map(
-    (month) => ({ month, spent: spendingIn(month, ledger, settings).spent }),
-  );
+/** A year's twelve months, or the twelve that end with a month. */
+export function monthBars(period: string, ledger: Ledger, settings: MoneySettings): MonthBar[] {
+  const last = period.includes('-') ? period : `${period}-12`;
+  const months = Array.from({ length: 12 }, (_, at) => addMonths(last, at - 11)).map((month) => ({
+    month,
+    spent: spendingIn(month, ledger, settings).spent,
+  }));
   const dearest = Math.max(1, ...months.map(({ spent }) => spent.amount));
   return months.map((bar) => ({ ...bar, height: bar.spent.amount / dearest }));
 }

@@ -45,6 +45,7 @@ test('a year is the sum of its months, and of its boxes and preorders', () => {
       const sum = (parts: { spent: { amount: number } }[]) =>
         parts.reduce((all, { spent }) => all + spent.amount, 0);
       expect(sum(monthBars('2027', ledger, dollars))).toBe(year.spent.amount);
+      expect(monthBars('2027-03', ledger, dollars)[0]?.month).toBe('2026-04');
       expect(sum(byBox) + year.preorders.amount).toBe(year.spent.amount);
     }),
     { seed: 4, numRuns: 100 },

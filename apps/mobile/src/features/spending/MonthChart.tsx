@@ -10,7 +10,7 @@ import { themed } from '../../theme/palette';
 const CHART_HEIGHT = 88;
 const FLAT = 2;
 
-/** A year's months as bars. Those in `period` stand out. */
+/** Twelve months as bars. Those in `period` stand out. */
 export function MonthChart({ bars, period }: { bars: MonthBar[]; period: string }): ReactElement {
   const styles = useStyles();
   return (

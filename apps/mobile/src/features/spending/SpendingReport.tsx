@@ -37,10 +37,10 @@ export function SpendingReport({ ledger }: { ledger: Ledger }): ReactElement {
   const [unit, setUnit] = useState<PeriodUnit>('month');
   const [picked, setPicked] = useState<string | null>(null);
   const month = picked ?? thisMonth;
-  const [period, year] = [periodOf(month, unit), periodOf(month, 'year')];
+  const period = periodOf(month, unit);
 
   const allTime = useMemo(() => spendingIn('', ledger, settings), [ledger, settings]);
-  const bars = useMemo(() => monthBars(year, ledger, settings), [year, ledger, settings]);
+  const bars = useMemo(() => monthBars(period, ledger, settings), [period, ledger, settings]);
   const spending = useMemo(() => spendingIn(period, ledger, settings), [period, ledger, settings]);
   // The long lists start below the fold, so the totals paint without waiting for them.
   const listed = useDeferredValue<Spending | null>(spending, null);
@@ -63,7 +63,7 @@ export function SpendingReport({ ledger }: { ledger: Ledger }): ReactElement {
           ))}
         </Inline>
         <Stepper
-          title={unit === 'year' ? year : monthLabel(month)}
+          title={unit === 'year' ? period : monthLabel(month)}
           back={{ label: t(`${unit}.previous`), disabled: !back, onPress: () => setPicked(back) }}
           forward={{
             label: t(`${unit}.next`),
