@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Txt, type Ink } from './Txt';
 
 interface Props {
@@ -7,13 +7,14 @@ interface Props {
   value: string;
   detail?: string;
   ink?: Ink;
+  style?: ViewStyle;
   testID?: string;
 }
 
 /** A captioned value. Several share a wrapping `Inline`. */
-export function Fact({ label, value, detail, ink, testID }: Props): ReactElement {
+export function Fact({ label, value, detail, ink, style, testID }: Props): ReactElement {
   return (
-    <View accessible style={styles.fact} testID={testID}>
+    <View accessible style={[styles.fact, style]} testID={testID}>
       <Txt type="caption">{label}</Txt>
       <Txt type="strong" ink={ink}>
         {value}

@@ -13,14 +13,23 @@ interface Props extends Omit<TouchProps, 'children' | 'style'> {
   detail?: string;
   icon?: LucideIcon;
   ink?: Ink;
+  iconInk?: Ink;
   /** Replaces the chevron of a row that can be tapped. */
   trailing?: ReactNode;
 }
 
-export function ListRow({ title, detail, icon, ink, trailing, ...touch }: Props): ReactElement {
+export function ListRow({
+  title,
+  detail,
+  icon,
+  ink,
+  iconInk = ink ?? 'faint',
+  trailing,
+  ...touch
+}: Props): ReactElement {
   const content = (
     <>
-      {icon && <Glyph icon={icon} ink={ink ?? 'faint'} size={20} />}
+      {icon && <Glyph icon={icon} ink={iconInk} size={20} />}
       <Column gap="none" grow>
         <Txt ink={ink}>{title}</Txt>
         {detail ? (

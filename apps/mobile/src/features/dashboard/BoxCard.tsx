@@ -1,19 +1,20 @@
-import { lastSeenPolicy, type BoxState } from '@bookbox/rules';
+import { boxMonthOf, lastSeenPolicy, type BoxState } from '@bookbox/rules';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column, Inline } from '../../components/Flex';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { Tag } from '../../components/Tag';
 import { Touch } from '../../components/Touch';
 import { Txt } from '../../components/Txt';
-import { closingLabel, dateLabel, monthLabel } from '../../locales/dates';
+import { dateLabel, monthLabel } from '../../locales/dates';
 import { useClock } from '../../state/clock';
 import { BoxFacts } from '../skips/BoxFacts';
 import { Countdown } from '../skips/Countdown';
 import { DECISION_LOOKS } from '../skips/decisionLook';
-import { cycleLabel } from '../skips/words';
+import { deadlineLabel } from '../skips/words';
 
 function Flags({ box }: { box: BoxState }): ReactElement | null {
   const { t } = useTranslation('skips');
@@ -62,14 +63,14 @@ export const BoxCard = memo(function BoxCard({ box }: { box: BoxState }): ReactE
       <Panel>
         <Column gap="xs">
           <Inline wrap spread>
-            <Txt type="heading">{name}</Txt>
+            <Txt type="heading" style={styles.name}>
+              {name}
+            </Txt>
             <Countdown closesAt={cycle.closesAt} />
           </Inline>
           <Txt type="small" ink="faint">
-            <Txt type="smallStrong">
-              {t('skipBy', { when: closingLabel(cycle.closesAt, zone) })}
-            </Txt>{' '}
-            · {cycleLabel(cycle, box.policy)}
+            <Txt type="smallStrong">{deadlineLabel(cycle, box.policy, zone)}</Txt>{' '}
+            {t('forMonth', { month: monthLabel(boxMonthOf(cycle, box.policy), 'name') })}
           </Txt>
         </Column>
         <BoxFacts box={box} />
@@ -78,3 +79,5 @@ export const BoxCard = memo(function BoxCard({ box }: { box: BoxState }): ReactE
     </Touch>
   );
 });
+
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexBasis: '50%' } });

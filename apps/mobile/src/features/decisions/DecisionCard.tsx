@@ -18,7 +18,6 @@ import { Column, Inline } from '../../components/Flex';
 import { Panel } from '../../components/Panel';
 import { Touch } from '../../components/Touch';
 import { Txt } from '../../components/Txt';
-import { closingLabel } from '../../locales/dates';
 import { useClock } from '../../state/clock';
 import { CycleReveals } from '../reveals/CycleReveals';
 import { Countdown } from '../skips/Countdown';
@@ -27,7 +26,7 @@ import { DecisionChoices } from '../skips/DecisionChoices';
 import { DidYouSkip } from '../skips/DidYouSkip';
 import { SkipCaveat } from '../skips/SkipCaveat';
 import { StatusTag } from '../skips/StatusTag';
-import { paysForLabel, skipsLeftLabel } from '../skips/words';
+import { deadlineLabel, paysForLabel, skipsLeftLabel } from '../skips/words';
 
 interface Props extends BoxCycle {
   onMore(cycle: CycleKey): void;
@@ -42,7 +41,10 @@ export const DecisionCard = memo(function DecisionCard({ onMore, ...item }: Prop
   const verdict = skipVerdict(box, cycle, clock);
   const undecided = cycle.decision === 'undecided';
   const left = skipsLeftLabel(box.policy, skipsLeftAsRecorded(box.policy, cycle, verdict));
-  const facts = [t('skipsLeft.inline', { value: left }), paysForLabel(cycle, box.policy)];
+  const facts = [
+    box.policy.method !== 'none' && t('skipsLeft.inline', { value: left }),
+    paysForLabel(cycle, box.policy),
+  ];
   return (
     <Panel testID="decision" style={styles.card}>
       <Column gap="xs">
@@ -70,7 +72,7 @@ export const DecisionCard = memo(function DecisionCard({ onMore, ...item }: Prop
         </Inline>
         <Inline wrap spread gap="xs">
           <Txt type="smallStrong" ink={undecided ? 'plain' : 'faint'}>
-            {t('skipBy', { when: closingLabel(cycle.closesAt, clock.zone) })}
+            {deadlineLabel(cycle, box.policy, clock.zone)}
           </Txt>
           {undecided ? <Countdown closesAt={cycle.closesAt} /> : <StatusTag cycle={cycle} />}
         </Inline>

@@ -49,7 +49,7 @@ function bySubject(policy: SkipPolicy, billingDay: number | null) {
   return {
     method: t(`says.method.${policy.method ?? 'unknown'}`),
     target: policy.target && t('says.target', { target: policy.target }),
-    deadline: deadline(policy, billingDay),
+    deadline: skippable && deadline(policy, billingDay),
     zone: policy.timeZone && t('says.zone', { zone: zoneLabel(policy.timeZone) }),
     window: policy.windowOpenDay && t('says.window', { day: ordinalLabel(policy.windowOpenDay) }),
     year: skippable && yearLimit(policy),

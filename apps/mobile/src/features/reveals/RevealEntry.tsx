@@ -55,14 +55,22 @@ export function RevealEntry(props: Props): ReactElement {
   const { t } = useTranslation('community');
   const { reveal } = props;
   const kind = t(`reveals.kinds.${reveal.kind}`);
+  const label = t(`reveals.labels.${reveal.label}`);
   return (
-    <Column gap="sm">
-      <Inline spread wrap>
-        <Txt type="caption">
-          {props.compact ? kind : t('reveals.heading', { month: monthLabel(reveal.month), kind })}
+    <Column gap={props.compact ? 'xs' : 'sm'}>
+      {/* On a decision's card, a tag would read as the state of the decision. */}
+      {props.compact ? (
+        <Txt type="caption" ink={reveal.label === 'leak' ? 'caution' : 'faint'}>
+          {kind} · {label}
         </Txt>
-        <Tag label={t(`reveals.labels.${reveal.label}`)} {...LABELS[reveal.label]} />
-      </Inline>
+      ) : (
+        <Inline spread wrap>
+          <Txt type="caption">
+            {t('reveals.heading', { month: monthLabel(reveal.month), kind })}
+          </Txt>
+          <Tag label={label} {...LABELS[reveal.label]} />
+        </Inline>
+      )}
       {useIsCovered(reveal) ? <SpoilerCover reveal={reveal} /> : <Uncovered {...props} />}
       {reveal.kind === 'book' && <OwnedWarning reveal={reveal} />}
     </Column>

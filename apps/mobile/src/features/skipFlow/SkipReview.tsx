@@ -1,5 +1,6 @@
 import {
   afterSkipping,
+  boxMonthOf,
   formatMoney,
   formatTotal,
   localDate,
@@ -13,17 +14,17 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '../../api/records';
-import { Fact } from '../../components/Fact';
 import { Column, Inline } from '../../components/Flex';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
-import { closingLabel, dateLabel, monthLabel } from '../../locales/dates';
+import { dateLabel, monthLabel } from '../../locales/dates';
 import { useClock } from '../../state/clock';
 import { cancelSentence } from '../policy/sentences';
+import { CycleReveals } from '../reveals/CycleReveals';
 import { Countdown } from '../skips/Countdown';
 import { SkipsLeftFact } from '../skips/SkipsLeftFact';
-import { blockExplanation, monthsLabel, skipsLeftLabel } from '../skips/words';
+import { blockExplanation, deadlineLabel, monthsLabel } from '../skips/words';
 
 function LaterCost({ forced, until }: SkipDrought): ReactElement | null {
   const { t } = useTranslation('skips');
@@ -82,20 +83,21 @@ export function SkipReview({
       ))}
       <Panel>
         <Column gap="none">
-          <Txt type="caption">{t('flow.saves')}</Txt>
+          <Inline wrap spread>
+            <Txt type="caption">{t('flow.saves')}</Txt>
+            <Countdown closesAt={cycle.closesAt} />
+          </Inline>
           <Txt type="hero">{formatMoney(cycle.cost.price, cycle.cost.currency)}</Txt>
         </Column>
-        <Inline wrap spread>
-          <Txt type="strong">{t('skipBy', { when: closingLabel(cycle.closesAt, zone) })}</Txt>
-          <Countdown closesAt={cycle.closesAt} />
-        </Inline>
+        <Txt type="strong">{deadlineLabel(cycle, box.policy, zone)}</Txt>
         <Inline wrap top gap="md">
           <SkipsLeftFact box={box} left={verdict.left} label={t('flow.leftNow')} />
           {!blocked && (after.left.year ?? after.left.row) !== null && (
-            <Fact
+            <SkipsLeftFact
               testID="skips-after"
               label={t('flow.leftAfter')}
-              value={skipsLeftLabel(box.policy, after.left)}
+              box={box}
+              left={after.left}
             />
           )}
         </Inline>
@@ -107,6 +109,7 @@ export function SkipReview({
           text={t('flow.earlyText', { month })}
         />
       )}
+      <CycleReveals boxId={box.subscription.boxId} month={boxMonthOf(cycle, box.policy)} />
     </Column>
   );
 }

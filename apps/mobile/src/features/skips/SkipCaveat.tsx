@@ -8,7 +8,7 @@ import { Glyph } from '../../components/Glyph';
 import { Txt } from '../../components/Txt';
 import { blockExplanation } from './words';
 
-/** One line on why Skip is disabled, or on its gravest risk. The flow says the rest. */
+/** One line on why Skip is disabled, or on its gravest risk while undecided. The flow says the rest. */
 export function SkipCaveat({
   box,
   cycle,
@@ -16,7 +16,7 @@ export function SkipCaveat({
 }: BoxCycle & { verdict: SkipVerdict }): ReactElement | null {
   const { t } = useTranslation('skips');
   const blocked = verdict.blocks.length > 0;
-  const [warning] = verdict.warnings;
+  const warning = cycle.decision === 'undecided' ? verdict.warnings[0] : undefined;
   const text = blocked
     ? blockExplanation(box, cycle, verdict.blocks)
     : warning && t(`warning.${warning}.title`);

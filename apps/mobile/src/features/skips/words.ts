@@ -12,7 +12,7 @@ import {
 } from '@bookbox/rules';
 import type { SkipPolicy } from '@bookbox/schemas';
 import i18next from 'i18next';
-import { dateLabel, monthLabel } from '../../locales/dates';
+import { closingLabel, dateLabel, monthLabel } from '../../locales/dates';
 
 const t = i18next.getFixedT(null, 'skips');
 
@@ -24,6 +24,12 @@ export function cycleLabel(cycle: Cycle, policy: SkipPolicy): string {
   return policy.boxMonthOffset
     ? t('forNextMonth', { month, boxMonth: monthLabel(boxMonthOf(cycle, policy), 'name') })
     : month;
+}
+
+/** "Skip by…", unless there is no skip left to make. */
+export function deadlineLabel(cycle: Cycle, policy: SkipPolicy, zone: string): string {
+  const when = closingLabel(cycle.closesAt, zone);
+  return t(policy.method === 'none' || cycle.decision === 'skip' ? 'closes' : 'skipBy', { when });
 }
 
 export function paysForLabel(cycle: Cycle, policy: SkipPolicy): string | undefined {

@@ -7,14 +7,13 @@ import { Action } from '../../components/Action';
 import { Column, Inline } from '../../components/Flex';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
-import { closingLabel } from '../../locales/dates';
 import { useClock } from '../../state/clock';
 import { CycleReveals } from '../reveals/CycleReveals';
 import { decide } from '../skips/actions';
 import { BoxFacts } from '../skips/BoxFacts';
 import { Countdown } from '../skips/Countdown';
 import { SkipCaveat } from '../skips/SkipCaveat';
-import { cycleLabel } from '../skips/words';
+import { cycleLabel, deadlineLabel } from '../skips/words';
 
 /** The cycle to decide, with its counters and its choices. */
 export function CurrentCycle({
@@ -33,7 +32,7 @@ export function CurrentCycle({
           <Txt type="caption">{cycleLabel(cycle, box.policy)}</Txt>
           <Countdown closesAt={cycle.closesAt} />
         </Inline>
-        <Txt type="title">{t('skips:skipBy', { when: closingLabel(cycle.closesAt, zone) })}</Txt>
+        <Txt type="title">{deadlineLabel(cycle, box.policy, zone)}</Txt>
       </Column>
       <BoxFacts box={box} />
       {boxId && <CycleReveals boxId={boxId} month={boxMonthOf(cycle, box.policy)} />}

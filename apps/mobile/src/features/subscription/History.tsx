@@ -32,6 +32,7 @@ function HistoryRow({
   const { t } = useTranslation('subscription');
   const navigation = useNavigation();
   const { id, boxId, name } = box.subscription;
+  const { icon, tone } = cycleLook(cycle, now);
   const facts = [
     statusLabel(cycle, now),
     formatMoney(cycle.cost.price, cycle.cost.currency),
@@ -43,7 +44,8 @@ function HistoryRow({
     <Inline gap="none" testID="history-row" style={styles.row}>
       <Column grow>
         <ListRow
-          icon={cycleLook(cycle, now).icon}
+          icon={icon}
+          iconInk={tone}
           title={cycleLabel(cycle, box.policy)}
           detail={facts.filter(Boolean).join(' · ')}
           trailing={null}

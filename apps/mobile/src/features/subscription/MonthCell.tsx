@@ -7,6 +7,7 @@ import { useTints } from '../../components/tints';
 import { Touch, type TouchProps } from '../../components/Touch';
 import { Txt } from '../../components/Txt';
 import { monthLabel } from '../../locales/dates';
+import { usePalette } from '../../theme/palette';
 
 interface Props extends Omit<TouchProps, 'children' | 'style'> {
   month: string;
@@ -14,13 +15,24 @@ interface Props extends Omit<TouchProps, 'children' | 'style'> {
   icon: LucideIcon;
   mark?: string;
   dashed?: boolean;
+  /** The cycle to decide. */
+  current?: boolean;
 }
 
-export function MonthCell({ month, tone, icon, mark, dashed, ...touch }: Props): ReactElement {
+export function MonthCell({
+  month,
+  tone,
+  icon,
+  mark,
+  dashed,
+  current,
+  ...touch
+}: Props): ReactElement {
   const tint = useTints()[tone];
+  const outline = { borderColor: usePalette().ink };
   return (
     <View style={styles.slot}>
-      <Touch {...touch} style={[styles.cell, tint, dashed && styles.dashed]}>
+      <Touch {...touch} style={[styles.cell, tint, dashed && styles.dashed, current && outline]}>
         <Txt type="caption" ink={tone}>
           {monthLabel(month, 'short')}
         </Txt>

@@ -41,8 +41,9 @@ function StripCell({
   pencil,
   event,
   now,
+  current,
   onOpen,
-}: StripMonth & Pick<Props, 'onOpen'> & { now: number }): ReactElement {
+}: StripMonth & Pick<Props, 'onOpen'> & { now: number; current: boolean }): ReactElement {
   const { t } = useTranslation('subscription');
   const refused = pencil !== undefined && pencil.blocks.length > 0;
   const plain = cycle ? cycleLook(cycle, now) : ({ tone: 'neutral', icon: Minus } as const);
@@ -51,6 +52,7 @@ function StripCell({
       month={month}
       {...(refused ? { tone: 'danger', icon: Ban } : plain)}
       mark={event && t(`strip.${event.kind}`)}
+      current={current}
       dashed={pencil !== undefined}
       aria-label={`${monthLabel(month)}: ${cycle ? statusLabel(cycle, now) : t('strip.noBox')}`}
       disabled={!cycle}
@@ -68,7 +70,13 @@ export function YearStrip({ box, onOpen }: Props): ReactElement {
     <Part title={t('strip.title')}>
       <MonthCells>
         {yearStrip(box, clock).map((month) => (
-          <StripCell key={month.month} {...month} now={clock.now} onOpen={onOpen} />
+          <StripCell
+            key={month.month}
+            {...month}
+            now={clock.now}
+            current={month.month === box.toDecide?.cycle.month}
+            onOpen={onOpen}
+          />
         ))}
       </MonthCells>
       {allowanceEvents(box).map((event) => (
@@ -87,9 +95,11 @@ export function YearStrip({ box, onOpen }: Props): ReactElement {
             </Txt>
           ),
       )}
-      <Txt type="small" ink="faint">
-        {t('strip.hint')}
-      </Txt>
+      {box.policy.method !== 'none' && (
+        <Txt type="small" ink="faint">
+          {t('strip.hint')}
+        </Txt>
+      )}
     </Part>
   );
 }

@@ -29,5 +29,6 @@ test('1. a first monthly box shows its deadline on the 5th and its skips left', 
   await button(page, 'Back').click();
   await expect(shown(page, 'box-card')).toContainText('Skip by 5 June, 23:59');
   await expect(shown(page, 'skips-left')).toContainText('4 of 4');
-  await expect(shown(page, 'next-charge')).toContainText('£27.50 · 10 Jun');
+  await expect(shown(page, 'next-charge')).toContainText('£27.50');
+  await expect(shown(page, 'renewal')).toContainText('10 Jun');
 });
