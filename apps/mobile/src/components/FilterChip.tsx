@@ -59,8 +59,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minHeight: 36,
+    marginVertical: space.xs,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderWidth: 1,
-    borderRadius: corners.round,
+    borderRadius: corners.sheet,
   },
 });

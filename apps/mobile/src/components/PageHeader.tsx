@@ -31,7 +31,8 @@ export function PageHeader({ title, caption, tab, actions }: PageHeaderProps): R
         <Txt
           type={tab ? 'hero' : 'title'}
           role="heading"
-          numberOfLines={2}
+          numberOfLines={tab ? 1 : 2}
+          adjustsFontSizeToFit={tab}
           maxFontSizeMultiplier={1.4}
         >
           {title}

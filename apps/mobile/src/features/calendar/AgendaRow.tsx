@@ -35,6 +35,7 @@ export function AgendaRow({ item, zone }: { item: AgendaItem; zone: string }): R
   return (
     <ListRow
       icon={KIND_LOOKS[kind].icon}
+      iconInk={KIND_LOOKS[kind].ink}
       title={item.title}
       detail={[t(`kinds.${kind}`), ...detailsOf(item, zone, t)].join(' · ')}
       onPress={open}

@@ -52,11 +52,11 @@ export const PreorderCard = memo(function PreorderCard({
           ) : null}
           {when ? <Txt type="caption">{when}</Txt> : null}
           <Inline wrap>
+            {cost && <Txt type="figure">{formatMoney(cost.price, cost.currency)}</Txt>}
             {status !== 'wishlist' && <Tag label={t(`statuses.${status}`)} tone={TONES[status]} />}
             {isOwned && <Tag label={t('inLibrary')} />}
           </Inline>
         </Column>
-        {cost && <Txt type="figure">{formatMoney(cost.price, cost.currency)}</Txt>}
       </Touch>
       {status === 'received' && !isOwned && (
         <Action

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import Columns3 from 'lucide-react-native/icons/columns-3';
-import FileUp from 'lucide-react-native/icons/file-up';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Gem from 'lucide-react-native/icons/gem';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Layers from 'lucide-react-native/icons/layers';
@@ -41,7 +41,7 @@ const GROUPS = [
       ['ShelfView', Library],
       ['Shelves', Rows3],
       ['Series', Layers],
-      ['Import', FileUp],
+      ['Import', FileDown],
     ],
   ],
   [

@@ -19,7 +19,11 @@ export function WaitlistsScreen(): ReactElement {
   const [admitted, setAdmitted] = useState<Waitlist>();
   const add = { label: t('waitlists.add'), onPress: () => navigation.navigate('WaitlistForm') };
   return (
-    <Page fill title={t('waitlists.title')} actions={<IconAction icon={Plus} {...add} />}>
+    <Page
+      fill
+      title={t('waitlists.title')}
+      actions={<IconAction kind="main" icon={Plus} {...add} />}
+    >
       <PageList
         data={orderWaitlists(useRecords('waitlists'))}
         keyExtractor={({ id }) => id}

@@ -52,7 +52,6 @@ const styles = StyleSheet.create({
     minWidth: 88,
     alignSelf: 'stretch',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: space.xs,
     paddingVertical: space.md,
     paddingHorizontal: 6,
