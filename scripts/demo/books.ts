@@ -84,7 +84,8 @@ export function bookChanges(n: number, clock: Clock): Change[] {
       numbered: n % 5 === 0 ? `${42 + (n % 450)}/500` : null,
       sprayedEdges,
       edgeKind: sprayedEdges ? nth(EDGE_KINDS, n < 9 ? 1 : n) : null,
-      read: n % 7 < 3,
+      read: n % 5 < 2,
+      shelfOrder: String(1000 + n),
       shelfIds: [n < 12 && 'shelf-0', n < 9 && 'shelf-1', n % 11 === 10 && 'shelf-2'].filter(
         (id) => id !== false,
       ),

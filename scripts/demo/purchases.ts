@@ -36,7 +36,7 @@ export function preorderChanges(clock: Clock): Change[] {
 }
 
 export function reviewChanges(): Change[] {
-  return DEMO_BOXES.slice(0, 6).map(({ id }, n) =>
+  return DEMO_BOXES.filter(({ cancelled }) => !cancelled).map(({ id }, n) =>
     put('reviews', id, {
       subscriptionId: id,
       measures: ['cost', 'design', 'reading'],
