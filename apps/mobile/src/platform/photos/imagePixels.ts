@@ -1,6 +1,6 @@
 import type { Pixels } from '@bookbox/imaging';
 import type { Image, RawPixelData } from 'react-native-nitro-image';
-import { offThread } from './pixelWork';
+import { offThread } from './offThread';
 import { shrunkTo } from './sizes';
 
 function reorder({ buffer, width, height, pixelFormat }: RawPixelData): Pixels {
