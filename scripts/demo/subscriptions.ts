@@ -91,9 +91,8 @@ export function subscriptionChanges(box: DemoBox, clock: Clock): Change[] {
     const decision = DECISIONS[letter];
     if (!decision) return [];
     const decided = recordDecision(cycle, decision, Math.min(clock.now, cycle.closesAt - DAY_MS));
-    return index === past.length && box.note
-      ? [decided, editCycle(cycle, { note: box.note })]
-      : decided;
+    const note = index === past.length ? box.note : undefined;
+    return editCycle(cycle, { ...decided.fields, note });
   });
   return [put('subscriptions', box.id, fields), ...recorded];
 }
