@@ -81,7 +81,7 @@ function Details({ box, cycle, onClose }: BoxCycle & { onClose(): void }): React
         <Fact label={t('cycle.deadline')} value={closingLabel(cycle.closesAt, zone)} />
         <Fact
           label={t('cycle.charge')}
-          value={dateLabel(cycle.chargeDate)}
+          value={dateLabel(cycle.chargeDate, 'long')}
           detail={paysForLabel(cycle, box.policy)}
         />
       </Inline>

@@ -17,15 +17,16 @@ export function WaitlistsScreen(): ReactElement {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   const [admitted, setAdmitted] = useState<Waitlist>();
+  const entries = orderWaitlists(useRecords('waitlists'));
   const add = { label: t('waitlists.add'), onPress: () => navigation.navigate('WaitlistForm') };
   return (
     <Page
       fill
       title={t('waitlists.title')}
-      actions={<IconAction kind="main" icon={Plus} {...add} />}
+      actions={entries.length > 0 && <IconAction kind="main" icon={Plus} {...add} />}
     >
       <PageList
-        data={orderWaitlists(useRecords('waitlists'))}
+        data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <WaitlistCard entry={item} onAdmitted={() => setAdmitted(item)} />
