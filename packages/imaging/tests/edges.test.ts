@@ -57,7 +57,7 @@ describe('findCorners', () => {
     expect(findCorners(image)).toBeNull();
   });
 
-  test('gives null or a convex outline inside any image', () => {
+  test('gives null or a convex outline inside any image', async () => {
     const side = fc.integer({ min: 1, max: 120 });
     const property = fc.property(side, side, fc.nat(), (width, height, seed) => {
       const random = seeded(seed);
@@ -71,6 +71,6 @@ describe('findCorners', () => {
       const isInside = found?.every(([x, y]) => x >= 0 && y >= 0 && x <= width && y <= height);
       return found === null || (isConvex(found) && isInside);
     });
-    fc.assert(property, { seed: 1, numRuns: 80 });
+    await fc.assert(property, { seed: 1, numRuns: 80 });
   });
 });

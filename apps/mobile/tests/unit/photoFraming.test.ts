@@ -39,11 +39,11 @@ test('turning keeps the same part of the picture, starting from the corner befor
   expect(turnClockwise(turnClockwise(turnClockwise(once)))).toEqual(START);
 });
 
-test('no drag folds the outline or leaves the picture', () => {
+test('no drag folds the outline or leaves the picture', async () => {
   const place = fc.integer({ min: -50, max: 150 }).map((percent) => percent / 100);
   const property = fc.property(fc.array(fc.tuple(fc.nat(3), place, place)), (drags) => {
     const { corners } = drags.reduce((now, [at, u, v]) => moveCorner(now, at, [u, v]), START);
     return isConvex(corners) && corners.flat().every((value) => value >= 0 && value <= 1);
   });
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });

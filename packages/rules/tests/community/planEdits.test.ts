@@ -20,21 +20,21 @@ const terms = fc
     planTermsSchema.parse({ billingDay, policy: Object.assign({}, ...parts) }),
   );
 
-test('an edit applies whole to an untouched plan, and an empty edit changes nothing', () => {
+test('an edit applies whole to an untouched plan, and an empty edit changes nothing', async () => {
   const property = fc.property(terms, terms, (before, other) => {
     expect(rebasePlanEdit({ before, after: other }, before)).toEqual(other);
     expect(rebasePlanEdit({ before, after: before }, other)).toEqual(other);
   });
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });
 
-test('two edits give one valid plan in either order, or conflict in both', () => {
+test('two edits give one valid plan in either order, or conflict in both', async () => {
   const property = fc.property(terms, terms, terms, (before, one, other) => {
     const merged = rebasePlanEdit({ before, after: one }, other);
     expect(merged).toEqual(rebasePlanEdit({ before, after: other }, one));
     expect(policySchema.safeParse(merged?.policy ?? {}).success).toBe(true);
   });
-  fc.assert(property, { seed: 2, numRuns: 500 });
+  await fc.assert(property, { seed: 2, numRuns: 500 });
 });
 
 test('an unknown limit is not the same as no limit', () => {

@@ -110,7 +110,7 @@ test('a file past the size limit is refused unread', () => {
   expect(() => checkImportSize(101 * 2 ** 20)).toThrow(/100 MB/);
 });
 
-test('any titles survive any separator', () => {
+test('any titles survive any separator', async () => {
   const title = fc
     .stringMatching(/^[A-Z][a-zé三 ,;"|=<]{0,12}[a-z]$/)
     .map((text) => text.replace(/ +/g, ' '));
@@ -124,5 +124,5 @@ test('any titles survive any separator', () => {
       expect(read(text).books.map((book) => book.title)).toEqual(titles);
     },
   );
-  fc.assert(trip, { seed: 1 });
+  await fc.assert(trip, { seed: 1 });
 });

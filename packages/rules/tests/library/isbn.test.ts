@@ -27,12 +27,12 @@ test.each([
   ['  ', 'empty'],
 ])('says why %s is refused', (typed, problem) => expect(readIsbn(typed).problem).toBe(problem));
 
-test('any one wrong digit is refused', () => {
+test('any one wrong digit is refused', async () => {
   const isbn = '9780735200449';
   const slips = fc.property(fc.nat(12), fc.integer({ min: 1, max: 9 }), (at, by) => {
     const digits = [...isbn];
     digits[at] = String((Number(digits[at]) + by) % 10);
     expect(parseIsbn(digits.join(''))).toBeNull();
   });
-  fc.assert(slips, { seed: 1 });
+  await fc.assert(slips, { seed: 1 });
 });

@@ -57,8 +57,8 @@ test.each([
   [1234567, 'KWD', 'KWD\u00a01,234.567'],
 ])('writes %i %s', (minor, code, text) => expect(formatMoney(minor, code)).toBe(text));
 
-test('reads back whatever it writes, in every currency', () => {
-  fc.assert(
+test('reads back whatever it writes, in every currency', async () => {
+  await fc.assert(
     fc.property(fc.nat(MAX_PRICE), currency, (minor, code) => {
       expect(parsePrice(formatMoney(minor, code), code)).toEqual({ value: minor });
       expect(parsePrice(plainAmount(minor, code), code)).toEqual({ value: minor });
@@ -67,9 +67,9 @@ test('reads back whatever it writes, in every currency', () => {
   );
 });
 
-test('any text gives a valid price or a message', () => {
+test('any text gives a valid price or a message', async () => {
   const text = fc.string({ unit: fc.constantFrom(..."0123456789.,' -£$e") });
-  fc.assert(
+  await fc.assert(
     fc.property(text, currency, (typed, code) => {
       const { value, problem } = parsePrice(typed, code);
       expect(problem ? true : Number.isInteger(value) && value! >= 0).toBe(true);

@@ -64,8 +64,8 @@ const priced = fc.oneof(
 );
 const options = { seed: 3, numRuns: 300 };
 
-test('parts add up to the whole, in any order', () => {
-  fc.assert(
+test('parts add up to the whole, in any order', async () => {
+  await fc.assert(
     fc.property(fc.array(priced), fc.array(priced), code, (left, right, currency) => {
       const total = (prices: Priced[]) => totalOf(prices, home(currency));
       expect(total([...left, ...right]).amount).toBe(total(left).amount + total(right).amount);
@@ -75,8 +75,8 @@ test('parts add up to the whole, in any order', () => {
   );
 });
 
-test('no run of home currency changes loses the way to a price that had one', () => {
-  fc.assert(
+test('no run of home currency changes loses the way to a price that had one', async () => {
+  await fc.assert(
     fc.property(fc.array(fc.tuple(code, code, rate), { maxLength: 12 }), (moves) => {
       let settings = home('USD');
       const prices: Priced[] = [];

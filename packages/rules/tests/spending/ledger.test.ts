@@ -21,7 +21,7 @@ test('only ordered, shipped and received preorders cost anything, in the month o
   expect(spendingIn('2027-03', ledger, dollars).spent.amount).toBe(0);
 });
 
-test('a year is the sum of its months, and of its boxes and preorders', () => {
+test('a year is the sum of its months, and of its boxes and preorders', async () => {
   const price = fc.record({
     price: fc.nat(20_000),
     currency: fc.constantFrom('USD', 'GBP', 'JPY', 'KWD'),
@@ -29,7 +29,7 @@ test('a year is the sum of its months, and of its boxes and preorders', () => {
     rateCurrency: fc.constant('USD'),
   });
   const history = fc.tuple(fc.array(fc.constantFrom(...DECISIONS), { maxLength: 12 }), price);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(history), fc.array(price), (histories, prices) => {
       const boxes = histories.map(([decisions, cost], at) => box(`b${at}`, decisions, cost));
       const ledger = buildLedger(
