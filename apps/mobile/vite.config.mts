@@ -5,6 +5,12 @@ import { VitePWA } from 'vite-plugin-pwa';
 const plain = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 const extensions = [...plain.map((extension) => `.web${extension}`), ...plain];
 
+const alias = [
+  { find: /^react-native$/, replacement: 'react-native-web' },
+  // The same icons as plain SVG elements, which are cheaper to draw than react-native-svg's.
+  { find: /^lucide-react-native\/icons\/(.*)/, replacement: 'lucide-react/dist/esm/icons/$1.mjs' },
+];
+
 export default defineConfig(({ mode }) => ({
   base: '/app/',
   plugins: [
@@ -30,7 +36,7 @@ export default defineConfig(({ mode }) => ({
     }),
   ],
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') },
-  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  resolve: { alias, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   // The "worklet" directives matter only on a phone.
   worker: { rolldownOptions: { checks: { moduleLevelDirective: false } } },

@@ -30,3 +30,10 @@ body {
 #root {
   display: flex;
 }
+/* The navigators hide a screen with display: none, or leave it drawn under the next. This keeps
+   its layout for a quick return, and takes it out of painting and of the keyboard's reach. */
+div[aria-hidden='true']:has(main) {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none;
+}

@@ -8,6 +8,7 @@ import {
   settingsSchema,
 } from '@bookbox/schemas';
 import { t } from 'i18next';
+import { useWhileInView } from '../state/inView';
 import { showToast } from '../state/toasts';
 import type { MirrorState } from './engine/mirror';
 import { errorMessage } from './http';
@@ -52,7 +53,7 @@ export function readRecords<K extends RecordKind>(kind: K): readonly Row<K>[] {
 }
 
 export function useRecordMap<K extends RecordKind>(kind: K): RecordMap<K> {
-  return useMirrorState((state) => mapOf(state, kind));
+  return useWhileInView(useMirrorState, (state) => mapOf(state, kind));
 }
 
 export function useRecords<K extends RecordKind>(kind: K): readonly Row<K>[] {
@@ -63,7 +64,7 @@ export function useRecord<K extends RecordKind>(
   kind: K,
   id: string | null | undefined,
 ): Row<K> | undefined {
-  return useMirrorState((state) => (id ? mapOf(state, kind).get(id) : undefined));
+  return useWhileInView(useMirrorState, (state) => (id ? mapOf(state, kind).get(id) : undefined));
 }
 
 /** Calls back after any record has changed. Returns a function that stops it. */
@@ -82,7 +83,7 @@ export function readSettings(): Settings {
 }
 
 export function useAccount(): Account {
-  return useMirrorState(({ position }) => position?.account ?? NOBODY);
+  return useWhileInView(useMirrorState, ({ position }) => position?.account ?? NOBODY);
 }
 
 /** Writes all the changes to disk, then shows them. Otherwise it says why and resolves false. */

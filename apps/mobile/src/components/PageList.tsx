@@ -2,7 +2,6 @@ import { space } from '@bookbox/design';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RestWhileHidden } from '../platform/RestWhileHidden';
 
 function Gap(): ReactElement {
   return <View style={styles.gap} />;
@@ -16,15 +15,13 @@ export function PageList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement {
   return (
-    <RestWhileHidden>
-      <FlashList
-        keyboardShouldPersistTaps="handled"
-        ItemSeparatorComponent={Gap}
-        contentContainerStyle={content}
-        maintainVisibleContentPosition={FROM_THE_TOP}
-        {...props}
-      />
-    </RestWhileHidden>
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      ItemSeparatorComponent={Gap}
+      contentContainerStyle={content}
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      {...props}
+    />
   );
 }
 

@@ -6,6 +6,7 @@ import { themed } from '../theme/palette';
 import { BackgroundWork } from './BackgroundWork';
 import { links } from './links';
 import { stackRoutes } from './routes';
+import { screenLayout } from './screenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -26,7 +27,7 @@ export function AppNavigator(): ReactElement {
       documentTitle={{ formatter: () => t('appName') }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries<{ screen: unknown }>(stackRoutes).map(([name, { screen }]) => (
           <Stack.Screen key={name} name={name} component={screen as ComponentType} />

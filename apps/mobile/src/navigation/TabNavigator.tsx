@@ -2,6 +2,7 @@ import { RAIL_FROM_WIDTH } from '@bookbox/design';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { screenLayout } from './screenLayout';
 import { tabRoutes } from './tabs';
 import { TabStrip } from './TabStrip';
 
@@ -11,10 +12,11 @@ export function TabNavigator(): ReactElement {
   const rail = useWindowDimensions().width >= RAIL_FROM_WIDTH;
   return (
     <Tabs.Navigator
+      screenLayout={screenLayout}
       tabBar={(props) => <TabStrip {...props} rail={rail} />}
       screenOptions={{
         headerShown: false,
-        freezeOnBlur: true,
+
         tabBarPosition: rail ? 'left' : 'bottom',
       }}
     >

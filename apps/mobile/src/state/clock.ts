@@ -1,24 +1,37 @@
-import type { Clock } from '@bookbox/rules';
+import { today, type Clock } from '@bookbox/rules';
 import { AppState } from 'react-native';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { deviceZone } from '../platform/zone';
+import { useWhileInView } from './inView';
 
 const MINUTE_MS = 60_000;
 
 /** The time right now. Use it for whatever a tap decides; screens draw from `useClock`. */
 export function readClock(): Clock {
-  return { now: Date.now(), zone: useClock.getState().zone };
+  return { now: Date.now(), zone: clockStore.getState().zone };
 }
 
 /** Moves once a minute, on the minute, which is when days and deadlines turn over. */
-export const useClock = create<Clock>(() => ({ now: Date.now(), zone: deviceZone() }));
+export const clockStore = createStore<Clock>(() => ({ now: Date.now(), zone: deviceZone() }));
 
-/** Keeps `useClock` running until the returned function is called. */
+export function useClock(): Clock {
+  return useWhileInView(clockStore, (clock) => clock);
+}
+
+export function useToday(): string {
+  return useWhileInView(clockStore, today);
+}
+
+export function useZone(): string {
+  return useWhileInView(clockStore, ({ zone }) => zone);
+}
+
+/** Keeps the clock running until the returned function is called. */
 export function runClock(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const tick = (): void => {
     const now = Date.now();
-    useClock.setState({ now, zone: deviceZone() });
+    clockStore.setState({ now, zone: deviceZone() });
     clearTimeout(timer);
     timer = setTimeout(tick, MINUTE_MS - (now % MINUTE_MS));
   };

@@ -6,12 +6,12 @@ import { CalendarScreen } from '../../src/screens/calendar/CalendarScreen';
 import { CompareScreen } from '../../src/screens/membership/CompareScreen';
 import { ReviewScreen } from '../../src/screens/membership/ReviewScreen';
 import { SpendingScreen } from '../../src/screens/spending/SpendingScreen';
-import { useClock } from '../../src/state/clock';
+import { clockStore } from '../../src/state/clock';
 import { mixedHistory } from '../e2e/money/history';
 import { signInWith } from './support/account';
 
 async function show(page: ReactElement) {
-  useClock.setState({ now: Date.parse('2027-01-20T12:00:00Z'), zone: 'Europe/London' });
+  clockStore.setState({ now: Date.parse('2027-01-20T12:00:00Z'), zone: 'Europe/London' });
   await signInWith(mixedHistory, { account: { isMember: true, memberUntil: '2027-12-31' } });
   await render(<NavigationContainer>{page}</NavigationContainer>);
 }

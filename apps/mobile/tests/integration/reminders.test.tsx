@@ -8,7 +8,7 @@ import { saveChanges } from '../../src/api/records';
 import { eraseDeviceData, signOut } from '../../src/api/session';
 import { ReminderBanner } from '../../src/features/reminders/ReminderBanner';
 import { useReminders } from '../../src/features/reminders/useReminders';
-import { useClock } from '../../src/state/clock';
+import { clockStore } from '../../src/state/clock';
 import { signInWith } from './support/account';
 import { device, notifier } from './support/notifier';
 
@@ -59,7 +59,7 @@ const times = (count: number) =>
 
 async function moveTo(time: string, zone = 'Europe/London') {
   jest.setSystemTime(Date.parse(time));
-  await act(async () => useClock.setState({ now: Date.now(), zone }));
+  await act(async () => clockStore.setState({ now: Date.now(), zone }));
   await settle();
 }
 

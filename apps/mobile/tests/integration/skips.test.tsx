@@ -6,7 +6,7 @@ import { readRecords } from '../../src/api/records';
 import { skipRoutes } from '../../src/navigation/routes/skips';
 import { DashboardScreen } from '../../src/screens/skips/DashboardScreen';
 import { DecisionsScreen } from '../../src/screens/skips/DecisionsScreen';
-import { useClock } from '../../src/state/clock';
+import { clockStore } from '../../src/state/clock';
 import { aBox, decided, inPounds } from '../e2e/support/boxes';
 import { signInWith } from './support/account';
 
@@ -40,7 +40,7 @@ const decisions = () => Object.fromEntries(readRecords('cycles').map((c) => [c.i
 
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-06-01T12:00:00Z'), advanceTimers: true });
-  useClock.setState({ now: Date.now(), zone: 'Europe/London' });
+  clockStore.setState({ now: Date.now(), zone: 'Europe/London' });
 });
 
 test('the Dashboard card has the deadline and the skips left', async () => {

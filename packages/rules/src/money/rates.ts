@@ -28,8 +28,8 @@ export function rateToHome(priced: Omit<Priced, 'price'>, settings: MoneySetting
 /** Minor units of one currency as minor units of another, with a half rounded up. */
 export function convert(minor: number, { from, to, rate }: HomeRate): number {
   const exact = minor * rate * 10 ** (decimalsOf(to) - decimalsOf(from));
-  // 1500 × 1.001 is 1501.4999… in binary; 15 digits give back the half.
-  return Math.round(Number(exact.toPrecision(15)));
+  // 1500 × 1.001 is 1501.4999… in binary; a nudge in the last bits gives back the half.
+  return Math.round(exact * (1 + 4 * Number.EPSILON));
 }
 
 /** The rates with this one added. Each currency has one, so a second replaces the first. */

@@ -1,10 +1,12 @@
 import { cycleId, type ReminderOffset, type SaleEvent, type Watch } from '@bookbox/schemas';
 import { reminderTimes, type BoxCycle, type BoxState } from '../skips';
-import { HOUR_MS } from '../time/calendar';
+import { DAY_MS, HOUR_MS } from '../time/calendar';
 import type { Clock } from '../time/zones';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 const MOST_SCHEDULED = 60;
+/** No reminder comes this long before its cycle closes, in any pair of zones. */
+const LONGEST_NOTICE_MS = 10 * DAY_MS;
 const RENEW_AFTER_MS = 30_000;
 
 interface Timed {
@@ -64,10 +66,23 @@ function withinLimit(wanted: readonly Reminder[]): Reminder[] {
   return earlier.length > 0 ? earlier : wanted.slice(0, MOST_SCHEDULED);
 }
 
+/** Leaves out the deadlines that more than the limit of reminders are sure to come before. */
+function nearest(deadlines: readonly BoxCycle[], now: number): BoxCycle[] {
+  const sureToRemind = deadlines
+    .filter(
+      ({ box, cycle }) =>
+        box.subscription.offsets.length > 0 && cycle.closesAt > now + LONGEST_NOTICE_MS,
+    )
+    .map(({ cycle }) => cycle.closesAt)
+    .sort((a, b) => a - b);
+  const horizon = (sureToRemind[MOST_SCHEDULED] ?? Infinity) + LONGEST_NOTICE_MS;
+  return deadlines.filter(({ cycle }) => cycle.closesAt <= horizon);
+}
+
 /** Every notification that the device should hold. */
 export function planReminders(input: ReminderInput, clock: Clock): ReminderPlan {
   const deadlines = undecidedDeadlines(input.boxes, clock.now);
-  const forDeadlines = deadlines.flatMap((deadline) => {
+  const forDeadlines = nearest(deadlines, clock.now).flatMap((deadline) => {
     const { offsets } = deadline.box.subscription;
     const subject = cycleSubject(deadline);
     return reminderTimes(deadline.cycle, offsets, input.hour, clock).map(
@@ -96,7 +111,8 @@ export function planReminders(input: ReminderInput, clock: Clock): ReminderPlan 
   const last = reminders
     .filter(({ kind }) => reminders.length < wanted.length || kind === 'deadline')
     .at(-1);
-  if (last) reminders.push({ kind: 'renew', subject: 'renew', fireAt: last.fireAt + RENEW_AFTER_MS });
+  if (last)
+    reminders.push({ kind: 'renew', subject: 'renew', fireAt: last.fireAt + RENEW_AFTER_MS });
 
   return {
     reminders: reminders.sort(bySoonest),

@@ -1,5 +1,5 @@
 /** What the Decisions screen lists. */
-import { daysBetween, HOUR_MS } from '../time/calendar';
+import { daysBetween, HOUR_MS, monthIndex } from '../time/calendar';
 import { localDate, today, type Clock } from '../time/zones';
 import { opensAt, type BoxState } from './boxState';
 import type { Cycle } from './cycles';
@@ -39,7 +39,8 @@ export function awaitsAnswer(cycle: Cycle): boolean {
 }
 
 export function cycleIn(box: BoxState, month: string): Cycle | undefined {
-  return box.cycles.find((cycle) => cycle.month === month);
+  const wanted = monthIndex(month);
+  return box.cycles.find(({ index }) => index === wanted);
 }
 
 function cyclesIn(boxes: readonly BoxState[], month: string): BoxCycle[] {

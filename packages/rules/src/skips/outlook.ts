@@ -106,11 +106,12 @@ export function yearStrip(box: BoxState, clock: Clock): StripMonth[] {
   const from = monthIndex(today(clock)) - STRIP_MONTHS_PAST;
   const pencilled = judgePencilled(box, clock.now);
   const events = allowanceEvents(box);
+  const inStrip = box.cycles.filter(({ index }) => index >= from && index < from + STRIP_MONTHS);
   return Array.from({ length: STRIP_MONTHS }, (_, offset) => {
     const month = monthAt(from + offset);
     return {
       month,
-      cycle: box.cycles.find((cycle) => cycle.month === month),
+      cycle: inStrip.find((cycle) => cycle.index === from + offset),
       pencil: pencilled.get(month),
       event: events.find((event) => event.month === month),
     };

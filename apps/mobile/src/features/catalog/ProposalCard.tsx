@@ -8,7 +8,7 @@ import { Panel } from '../../components/Panel';
 import { Tag } from '../../components/Tag';
 import { Txt } from '../../components/Txt';
 import { dateLabel } from '../../locales/dates';
-import { useClock } from '../../state/clock';
+import { useZone } from '../../state/clock';
 import { subjectLabel } from './labels';
 
 const TONES = { unsent: 'neutral', pending: 'note', approved: 'good', rejected: 'danger' } as const;
@@ -21,7 +21,7 @@ export function ProposalCard({
   onWithdraw(): void;
 }): ReactElement {
   const { t } = useTranslation('catalog');
-  const zone = useClock((clock) => clock.zone);
+  const zone = useZone();
   const { change, proposedAt, reason } = proposal;
   const status = proposedAt ? proposal.status : 'unsent';
   const name = subjectLabel(change);

@@ -10,7 +10,7 @@ import { Tag } from '../../components/Tag';
 import { Touch } from '../../components/Touch';
 import { Txt } from '../../components/Txt';
 import { dateLabel, monthLabel } from '../../locales/dates';
-import { useClock } from '../../state/clock';
+import { useZone } from '../../state/clock';
 import { BoxFacts } from '../skips/BoxFacts';
 import { Countdown } from '../skips/Countdown';
 import { DECISION_LOOKS } from '../skips/decisionLook';
@@ -44,7 +44,7 @@ function Flags({ box }: { box: BoxState }): ReactElement | null {
 export const BoxCard = memo(function BoxCard({ box }: { box: BoxState }): ReactElement {
   const { t } = useTranslation('skips');
   const navigation = useNavigation();
-  const zone = useClock((clock) => clock.zone);
+  const zone = useZone();
   const { id, name, cancelledAt } = box.subscription;
   const open = (): void => navigation.navigate('Subscription', { id });
   const cycle = box.toDecide?.cycle;

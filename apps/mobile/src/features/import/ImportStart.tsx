@@ -11,7 +11,7 @@ import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
 import { dateLabel } from '../../locales/dates';
-import { useClock } from '../../state/clock';
+import { useZone } from '../../state/clock';
 import { UndoImport } from './UndoImport';
 
 const LIMITS = { ...IMPORT_LIMITS, rows: IMPORT_LIMITS.rows.toLocaleString('en') };
@@ -24,7 +24,7 @@ export function ImportStart({
   onPick(): void;
 }): ReactElement {
   const { t } = useTranslation(['importing', 'library']);
-  const zone = useClock((clock) => clock.zone);
+  const zone = useZone();
   const copies = useRecords('copies');
   const past = useMemo(() => pastImports(copies), [copies]);
   return (

@@ -5,5 +5,6 @@ import { useClock } from '../../state/clock';
 /** The date is checked here too, so that a membership also runs out on a device that is offline. */
 export function useIsMember(): boolean {
   const { isMember, memberUntil } = useAccount();
-  return useClock(({ now }) => isMember && isMemberAt(memberUntil, now));
+  const { now } = useClock();
+  return isMember && isMemberAt(memberUntil, now);
 }

@@ -5,7 +5,7 @@ import { Fact } from '../../components/Fact';
 import { Column, Inline } from '../../components/Flex';
 import { Notice } from '../../components/Notice';
 import { Txt } from '../../components/Txt';
-import { useClock } from '../../state/clock';
+import { useZone } from '../../state/clock';
 import { subjectLabel } from '../catalog/labels';
 import { OutsideLink } from '../catalog/OutsideLink';
 import { BeforeAfter } from './BeforeAfter';
@@ -16,7 +16,7 @@ const NO_TERMS = planTermsSchema.parse({});
 
 export function ProposalDetails({ item }: { item: ProposalItem }): ReactElement {
   const { t } = useTranslation('catalog');
-  const zone = useClock((clock) => clock.zone);
+  const zone = useZone();
   const { change, source } = item.proposal;
   const facts = proposalFacts(change, zone);
   return (

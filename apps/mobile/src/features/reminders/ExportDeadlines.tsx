@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { readSettings } from '../../api/records';
 import { Action } from '../../components/Action';
 import { saveFile } from '../../platform/saveFile';
-import { useClock } from '../../state/clock';
+import { clockStore } from '../../state/clock';
 import { showToast } from '../../state/toasts';
 import { readBoxes } from '../skips/useBoxes';
 import { calendarWords } from './wording';
@@ -13,7 +13,7 @@ import { calendarWords } from './wording';
 export function ExportDeadlines(): ReactElement {
   const { t } = useTranslation('reminders');
   const save = async (): Promise<void> => {
-    const clock = useClock.getState();
+    const clock = clockStore.getState();
     const deadlines = undecidedDeadlines(readBoxes(clock), clock.now);
     if (deadlines.length === 0) return showToast({ text: t('calendar.none') });
     const text = deadlineCalendar(

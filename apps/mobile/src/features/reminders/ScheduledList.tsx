@@ -6,7 +6,7 @@ import { LoadingRows } from '../../components/LoadingRows';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
 import { instantLabel } from '../../locales/dates';
-import { useClock } from '../../state/clock';
+import { useZone } from '../../state/clock';
 import { useReminderStatus } from './reconciler';
 import { useOpenTarget } from './useOpenTarget';
 
@@ -16,7 +16,7 @@ const MORE_SHOWN = 15;
 /** What the device holds, and how long that lasts if the app is never opened. */
 export function ScheduledList(): ReactElement {
   const { t } = useTranslation('reminders');
-  const zone = useClock((clock) => clock.zone);
+  const zone = useZone();
   const { scheduled, permission, failed } = useReminderStatus();
   const open = useOpenTarget();
   const [shown, setShown] = useState(FIRST_SHOWN);

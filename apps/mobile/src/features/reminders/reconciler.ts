@@ -5,7 +5,7 @@ import { readRecords, readSettings, subscribeToRecords } from '../../api/records
 import { onSignOut } from '../../api/session';
 import { notifier } from '../../platform/notifier';
 import type { NotifierAccess, NotifierPayload } from '../../platform/notifier/types';
-import { readClock, useClock } from '../../state/clock';
+import { clockStore, readClock } from '../../state/clock';
 import { readBoxes } from '../skips/useBoxes';
 import { reminderPayload } from './wording';
 
@@ -49,7 +49,7 @@ async function reconcile(): Promise<void> {
   const clock = readClock();
   const plan = planReminders(
     {
-      boxes: readBoxes(useClock.getState()),
+      boxes: readBoxes(clockStore.getState()),
       sales: readRecords('saleEvents'),
       watches: readRecords('watches'),
       hour: readSettings().reminderHour,
@@ -110,7 +110,7 @@ export function runReminders(): () => void {
     subscribeToRecords(soon),
     // It moves each minute and on every return to the app, which is when a zone or a permission
     // can have changed.
-    useClock.subscribe(soon),
+    clockStore.subscribe(soon),
     onSignOut(() => {
       running = false;
       return inTurn(clear);

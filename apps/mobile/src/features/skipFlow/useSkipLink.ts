@@ -5,7 +5,7 @@ import { saveChanges, useRecord } from '../../api/records';
 import { dateLabel, monthLabel } from '../../locales/dates';
 import { openOutside } from '../../platform/outside';
 import { hasPortalView } from '../../platform/PortalView';
-import { readClock, useClock } from '../../state/clock';
+import { clockStore, readClock } from '../../state/clock';
 import { showToast } from '../../state/toasts';
 
 interface SkipOpener {
@@ -33,7 +33,7 @@ export function useSkipLink({ box, cycle }: BoxCycle): SkipOpener {
   const go = (inside: boolean): void => {
     const clock = readClock();
     // After the deadline a box's skip button skips the next box, so the screen's clock is not trusted.
-    if (!link || clock.now >= cycle.closesAt) return useClock.setState(clock);
+    if (!link || clock.now >= cycle.closesAt) return clockStore.setState(clock);
     void saveChanges([editCycle(cycle, { skipStartedAt: new Date(clock.now).toISOString() })]);
     if (inside) return setInPortal(true);
     void openOutside(link.url).then((opened) => {

@@ -5,7 +5,7 @@ import { Column, Inline } from '../../components/Flex';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
 import { closingLabel } from '../../locales/dates';
-import { useClock } from '../../state/clock';
+import { useZone } from '../../state/clock';
 import { decide } from './actions';
 import { ChoiceButton } from './ChoiceButton';
 import { cycleLabel } from './words';
@@ -13,7 +13,7 @@ import { cycleLabel } from './words';
 /** A cycle that closed with no answer. */
 export const MissedCard = memo(function MissedCard(item: BoxCycle): ReactElement {
   const { t } = useTranslation('skips');
-  const zone = useClock((clock) => clock.zone);
+  const zone = useZone();
   const { box, cycle } = item;
   return (
     <Panel testID="missed">

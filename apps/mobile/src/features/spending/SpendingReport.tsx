@@ -6,7 +6,6 @@ import {
   neighbourMonths,
   periodOf,
   spendingIn,
-  today,
   type Ledger,
   type PeriodUnit,
   type Spending,
@@ -22,7 +21,7 @@ import { Glyph } from '../../components/Glyph';
 import { Panel } from '../../components/Panel';
 import { Stepper } from '../../components/Stepper';
 import { monthLabel } from '../../locales/dates';
-import { useClock } from '../../state/clock';
+import { useToday } from '../../state/clock';
 import { Breakdown } from './Breakdown';
 import { MissingRates } from './MissingRates';
 import { MonthChart } from './MonthChart';
@@ -33,7 +32,7 @@ const UNITS: PeriodUnit[] = ['month', 'year'];
 export function SpendingReport({ ledger }: { ledger: Ledger }): ReactElement {
   const { t } = useTranslation('spending');
   const settings = useSettings();
-  const thisMonth = monthOf(useClock(today));
+  const thisMonth = monthOf(useToday());
   const [unit, setUnit] = useState<PeriodUnit>('month');
   const [picked, setPicked] = useState<string | null>(null);
   const month = picked ?? thisMonth;

@@ -7,7 +7,7 @@ import { Action } from '../../components/Action';
 import { Column, Inline } from '../../components/Flex';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
-import { useClock } from '../../state/clock';
+import { useZone } from '../../state/clock';
 import { CycleReveals } from '../reveals/CycleReveals';
 import { decide } from '../skips/actions';
 import { BoxFacts } from '../skips/BoxFacts';
@@ -22,7 +22,7 @@ export function CurrentCycle({
 }: BoxCycle & { verdict: SkipVerdict }): ReactElement {
   const { t } = useTranslation(['subscription', 'skips']);
   const navigation = useNavigation();
-  const zone = useClock((clock) => clock.zone);
+  const zone = useZone();
   const { box, cycle } = item;
   const { id, boxId } = box.subscription;
   return (

@@ -19,6 +19,7 @@ export const common = {
   search: 'Search',
   undo: 'Undo',
   fixErrors: 'Check the fields marked in red.',
+  broken: { title: 'This screen could not be shown', body: 'What you have saved is safe.' },
   gone: {
     title: 'This is no longer here',
     body: 'It may have been deleted on another device.',

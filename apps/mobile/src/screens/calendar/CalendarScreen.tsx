@@ -5,7 +5,6 @@ import {
   firstBusyDay,
   isPastLastCycle,
   monthOf,
-  today,
 } from '@bookbox/rules';
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -23,13 +22,13 @@ import { MonthGrid } from '../../features/calendar/MonthGrid';
 import { usePreorders } from '../../features/preorders/usePreorders';
 import { useBoxes } from '../../features/skips/useBoxes';
 import { monthLabel } from '../../locales/dates';
-import { useClock } from '../../state/clock';
+import { useToday, useZone } from '../../state/clock';
 
 export function CalendarScreen(): ReactElement {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
-  const day = useClock(today);
-  const zone = useClock((clock) => clock.zone);
+  const day = useToday();
+  const zone = useZone();
   // A day, a month with no day picked yet, or nothing, which follows today.
   const [picked, setPicked] = useState<string>();
   const month = monthOf(picked ?? day);

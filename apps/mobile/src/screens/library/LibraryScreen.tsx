@@ -15,11 +15,10 @@ import { SelectionBar } from '../../features/library/browse/SelectionBar';
 import { useSelection } from '../../features/library/browse/useSelection';
 import { useShownBooks } from '../../features/library/browse/useShownBooks';
 import { useBooks } from '../../features/library/useBooks';
-import { RestWhileHidden } from '../../platform/RestWhileHidden';
 
 const NOT_YET: readonly Book[] = [];
 
-function LibraryPage(): ReactElement {
+export function LibraryScreen(): ReactElement {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const all = useBooks();
@@ -67,14 +66,6 @@ function LibraryPage(): ReactElement {
         />
       )}
     </Page>
-  );
-}
-
-export function LibraryScreen(): ReactElement {
-  return (
-    <RestWhileHidden>
-      <LibraryPage />
-    </RestWhileHidden>
   );
 }
 

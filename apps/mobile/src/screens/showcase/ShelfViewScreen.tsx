@@ -9,11 +9,10 @@ import { Page } from '../../components/Page';
 import { useBooks } from '../../features/library/useBooks';
 import { Bookshelf } from '../../features/shelf/Bookshelf';
 import { ShelfChoice } from '../../features/shelf/ShelfChoice';
-import { RestWhileHidden } from '../../platform/RestWhileHidden';
 
 type Props = StaticScreenProps<{ shelfId?: string } | undefined>;
 
-function ShelfPage({ route }: Props): ReactElement {
+export function ShelfViewScreen({ route }: Props): ReactElement {
   const { t } = useTranslation(['shelf', 'library']);
   const navigation = useNavigation();
   const shelfId = useRecord('shelves', route.params?.shelfId)?.id;
@@ -41,13 +40,5 @@ function ShelfPage({ route }: Props): ReactElement {
         />
       )}
     </Page>
-  );
-}
-
-export function ShelfViewScreen(props: Props): ReactElement {
-  return (
-    <RestWhileHidden>
-      <ShelfPage {...props} />
-    </RestWhileHidden>
   );
 }

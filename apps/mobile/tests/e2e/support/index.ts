@@ -58,6 +58,11 @@ export const test = base.extend<Options & Fixtures>({
     async function add(context: BrowserContext) {
       all.push(context);
       context.on('weberror', (error) => errors.push(error.error().stack ?? String(error.error())));
+      // React logs what an error boundary has caught, instead of throwing it.
+      context.on('console', (line) => {
+        if (line.type() === 'error' && /^(Type|Range|Reference)Error: /.test(line.text()))
+          errors.push(line.text());
+      });
       if (now) await context.clock.install({ time: server.clock.now() });
     }
     await use({ all, add });

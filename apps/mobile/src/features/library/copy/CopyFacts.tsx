@@ -6,11 +6,11 @@ import { Inline } from '../../../components/Flex';
 import { Panel } from '../../../components/Panel';
 import { Part } from '../../../components/Part';
 import { dateLabel } from '../../../locales/dates';
-import { useClock } from '../../../state/clock';
+import { useZone } from '../../../state/clock';
 
 export function CopyFacts({ book: { copy, edition } }: { book: Book }): ReactElement {
   const { t } = useTranslation('library');
-  const zone = useClock((clock) => clock.zone);
+  const zone = useZone();
   const source = copy.imported && t(`sources.${copy.imported.source}`, { ns: 'importing' });
   return (
     <Part title={t('copy.edition')}>
