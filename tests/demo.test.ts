@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { boxState, DAY_MS, timeLeft } from '../packages/rules/src';
+import { boxState, DAY_MS, timeToClose } from '../packages/rules/src';
 import { recordSchemas } from '../packages/schemas/src';
 import { editionOf } from '../scripts/demo/books';
 import { DEMO_BOXES } from '../scripts/demo/boxes';
@@ -25,7 +25,8 @@ test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
       expect(
         {
           closesToday: those(
-            ({ toDecide }) => toDecide && timeLeft(toDecide.cycle.closesAt, clock).daysAway === 0,
+            ({ toDecide }) =>
+              toDecide && timeToClose(toDecide.cycle.closesAt, clock).daysAway === 0,
           ),
           atRisk: those(({ toDecide }) => toDecide?.verdict.warnings.includes('cancel_risk')),
           missed: those(({ missed }) => missed.length > 0),

@@ -2,6 +2,6 @@
 import './src/platform/notifier';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
-import { App } from './src/App';
+import { BookBoxApp } from './src/App';
 
-AppRegistry.registerComponent(name, () => App);
+AppRegistry.registerComponent(name, () => BookBoxApp);

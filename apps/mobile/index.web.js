@@ -1,6 +1,6 @@
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
-import { App } from './src/App';
+import { BookBoxApp } from './src/App';
 
-AppRegistry.registerComponent(name, () => App);
+AppRegistry.registerComponent(name, () => BookBoxApp);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

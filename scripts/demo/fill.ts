@@ -22,7 +22,7 @@ export interface DemoSize {
 }
 
 /** The demo account owns this book, and sees another reader's photos of it. */
-export const SHARED_BOOK = 9;
+const SHARED_BOOK = 9;
 
 /** In the ISBN catalog, but not in the library: something to scan or type. */
 export const BOOK_TO_FIND = editionOf(UNOWNED + 20);

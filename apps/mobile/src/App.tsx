@@ -11,7 +11,7 @@ function SchemeStatusBar(): ReactElement {
   return <StatusBar barStyle={usePalette().scheme === 'dark' ? 'light-content' : 'dark-content'} />;
 }
 
-export function App(): ReactElement {
+export function BookBoxApp(): ReactElement {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -30,4 +30,4 @@ export const tokensSchema = z.object({
   refreshToken: z.string().optional(),
   account: accountSchema,
 });
-export type Tokens = z.output<typeof tokensSchema>;
+export type IssuedTokens = z.output<typeof tokensSchema>;

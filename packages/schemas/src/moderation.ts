@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { photoItemSchema } from './photos';
 import { catalogEditionSchema, proposalSchema } from './proposals';
 
-export const proposalItemSchema = z.object({
+const proposalItemSchema = z.object({
   kind: z.literal('proposal'),
   id: z.string(),
   /** A policy edit's `before` is the plan as it stands, and `after` what approving would make it. */
@@ -15,7 +15,7 @@ export const proposalItemSchema = z.object({
 export type ProposalItem = z.output<typeof proposalItemSchema>;
 
 /** One member for each of the server's queue sources. */
-export const queueItemSchema = z.discriminatedUnion('kind', [proposalItemSchema, photoItemSchema]);
+const queueItemSchema = z.discriminatedUnion('kind', [proposalItemSchema, photoItemSchema]);
 export type QueueItem = z.output<typeof queueItemSchema>;
 
 export const moderationQueueSchema = z.object({

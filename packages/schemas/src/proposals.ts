@@ -34,7 +34,7 @@ export type CatalogEdition = z.output<typeof catalogEditionSchema>;
 /** The catalog record that this takes the place of. For maintainers only, as is a removal. */
 const corrects = idSchema.optional();
 
-export const proposedChangeSchema = z.discriminatedUnion('type', [
+const proposedChangeSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('box'),
     corrects,

@@ -10,7 +10,7 @@ const fieldsSchema = z.record(z.string(), z.unknown());
 const target = { kind: z.enum(OWN_KINDS), id: idSchema };
 
 /** A `Change` as it travels. Its fields are checked against its kind when it is applied. */
-export const editSchema = z.discriminatedUnion('op', [
+const editSchema = z.discriminatedUnion('op', [
   z.object({
     op: z.literal('put'),
     ...target,
@@ -22,7 +22,7 @@ export const editSchema = z.discriminatedUnion('op', [
 export type Edit = z.output<typeof editSchema>;
 
 /** Changes saved together. Times are milliseconds since the epoch. */
-export const editBatchSchema = z.object({
+const editBatchSchema = z.object({
   /** Random. The server applies each id once. */
   id: idSchema,
   /** By the device's clock. */

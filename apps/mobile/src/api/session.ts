@@ -117,7 +117,7 @@ async function leave(keep: Partial<SavedSession>): Promise<void> {
 }
 
 /** Removes the cached records. Edits that could not be sent wait for this account's return. */
-export async function signOut(): Promise<void> {
+export async function leaveAccount(): Promise<void> {
   const replica = currentReplica();
   if (replica?.mirror.state.getState().queue.length) {
     await new Promise<void>((done) => {

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useContext, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { dismissToast, useToastMessages, type ToastMessage } from '../state/toasts';
+import { removeToast, useToastMessages, type ToastMessage } from '../state/toasts';
 import { Action, IconAction } from './Action';
 import { Column } from './Flex';
 import { Panel } from './Panel';
@@ -15,7 +15,7 @@ function ToastCard({ message }: { message: ToastMessage }): ReactElement {
   const { text, tone, undo } = message;
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
   const undoOnce = (): void => {
-    dismissToast(message);
+    removeToast(message);
     undo?.();
   };
   return (
@@ -24,7 +24,7 @@ function ToastCard({ message }: { message: ToastMessage }): ReactElement {
         {text}
       </Txt>
       {undo && <Action kind="quiet" label={t('undo')} onPress={undoOnce} />}
-      <IconAction kind="quiet" icon={X} label={t('close')} onPress={() => dismissToast(message)} />
+      <IconAction kind="quiet" icon={X} label={t('close')} onPress={() => removeToast(message)} />
     </Panel>
   );
 }

@@ -12,7 +12,7 @@ const MOST_SHOWN = 3;
 
 export const useToastMessages = create<{ messages: ToastMessage[] }>(() => ({ messages: [] }));
 
-export function dismissToast(message: ToastMessage): void {
+export function removeToast(message: ToastMessage): void {
   useToastMessages.setState(({ messages }) => ({
     messages: messages.filter((m) => m !== message),
   }));
@@ -24,5 +24,5 @@ export function showToast(message: ToastMessage): void {
     const errors = messages.filter((m) => m.tone === 'error' && m.text !== message.text);
     return { messages: [...errors, message].slice(-MOST_SHOWN) };
   });
-  if (message.tone !== 'error') setTimeout(() => dismissToast(message), SHOWN_MS);
+  if (message.tone !== 'error') setTimeout(() => removeToast(message), SHOWN_MS);
 }

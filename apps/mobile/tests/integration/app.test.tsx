@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { App } from '../../src/App';
+import { BookBoxApp } from '../../src/App';
 import { stackRoutes } from '../../src/navigation/routes';
 import { tabRoutes } from '../../src/navigation/tabs';
 import { aBox, inPounds } from '../e2e/support/boxes';
@@ -26,7 +26,7 @@ const catalog = { boxes: [{ id: ID, name: ID }], plans: [{ id: ID, boxId: ID, na
 async function launch(link: string | null) {
   await signInWith(records, { catalog, account: { isMember: true, role: 'maintainer' } });
   jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
-  await render(<App />);
+  await render(<BookBoxApp />);
   await act(() => jest.advanceTimersByTimeAsync(1000));
 }
 

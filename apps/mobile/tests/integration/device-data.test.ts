@@ -1,5 +1,5 @@
 import { queryClient } from '../../src/api/queryClient';
-import { eraseDeviceData, onSignOut, signOut } from '../../src/api/session';
+import { eraseDeviceData, onSignOut, leaveAccount } from '../../src/api/session';
 import { deviceStorage } from '../../src/platform/storage';
 import { createDeviceStore } from '../../src/state/deviceStore';
 import { signInWith } from './support/account';
@@ -11,7 +11,7 @@ test('device stores and saved reads come back for their own account only', async
   await signInWith();
   await queryClient.fetchQuery({ queryKey: ['isbn'], queryFn: async () => 'Piranesi' });
   await Promise.all([peek('a'), peek('b')]);
-  await signOut();
+  await leaveAccount();
 
   await signInWith([], { account: { id: 'other' } });
   expect(usePeeks.getState().ids).toEqual([]);

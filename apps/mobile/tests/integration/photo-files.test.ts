@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { blank } from '../../../../packages/imaging/tests/support/scenes';
 import { removeStrayFiles, runPhotoUpkeep } from '../../src/api/photos/upkeep';
 import { readRecords, saveChanges } from '../../src/api/records';
-import { eraseDeviceData, signOut } from '../../src/api/session';
+import { eraseDeviceData, leaveAccount } from '../../src/api/session';
 import { syncNow } from '../../src/api/sync';
 import { savePhoto } from '../../src/features/photos/photoEdits';
 import { answerRequests, READER, signInWith } from './support/account';
@@ -81,7 +81,7 @@ test('signing out leaves only unsent photos, and deleting the account none', asy
   await savePhoto({ copyId: 'copy', face: 'top_edge' }, blank(6, 4), null);
   await syncNow();
   await acceptEdits();
-  await signOut();
+  await leaveAccount();
   await waitFor(() =>
     expect([...disk.keys()].map((path) => path.includes(id))).toEqual([false, false]),
   );

@@ -5,7 +5,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Text } from 'react-native';
 import { saveChanges } from '../../src/api/records';
-import { eraseDeviceData, signOut } from '../../src/api/session';
+import { eraseDeviceData, leaveAccount } from '../../src/api/session';
 import { ReminderBanner } from '../../src/features/reminders/ReminderBanner';
 import { useReminders } from '../../src/features/reminders/useReminders';
 import { clockStore } from '../../src/state/clock';
@@ -177,7 +177,7 @@ test('thirty boxes stay within the device’s limit as the plan is replaced', as
   expect(device.waiting()[60].title).toBe('Open Book Box to keep your reminders');
 });
 
-test.each([signOut, eraseDeviceData])('%p clears them all', async (leave) => {
+test.each([leaveAccount, eraseDeviceData])('%p clears them all', async (leave) => {
   await launch([box()]);
   await moveTo('2027-01-25T12:00Z');
   await act(leave);

@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { Text } from 'react-native';
 import { getGenericPassword } from 'react-native-keychain';
 import { readRecords, useRecords } from '../../src/api/records';
-import { signOut } from '../../src/api/session';
+import { leaveAccount } from '../../src/api/session';
 import { SessionGate } from '../../src/features/session/SessionGate';
 import { deviceStorage } from '../../src/platform/storage';
 import { PaletteProvider } from '../../src/theme/palette';
@@ -56,14 +56,14 @@ test('unsent edits wait for their own server, even if another has the same accou
   await signInWith([{ op: 'put', kind: 'shelves', id: 'a', fields: { name: 'Fantasy' } }]);
   await renderGate();
   await screen.findByText('Shelves: Fantasy');
-  await act(signOut);
+  await act(leaveAccount);
   expect(await getGenericPassword({ service: 'bookbox.refresh' })).toBe(false);
 
   await signInAt('other.test');
   await screen.findByText('Shelves:');
   expect(readRecords('shelves')).toEqual([]);
 
-  await act(signOut);
+  await act(leaveAccount);
   await signInAt('books.test');
   expect(await screen.findByText('Shelves: Fantasy')).toBeOnTheScreen();
 });

@@ -2,11 +2,11 @@ import { isMemberAt } from '@bookbox/rules';
 import type { Account } from '@bookbox/schemas';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { type UserRow, users } from '../db/schema/users';
+import { type StoredUser, users } from '../db/schema/users';
 import { signedOut } from '../http/refusal';
 import type { Services } from '../services';
 
-export function toAccount(user: UserRow, now: number): Account {
+export function toAccount(user: StoredUser, now: number): Account {
   const { id, email, role, memberUntil, createdAt } = user;
   const isMember = isMemberAt(memberUntil, now);
   return { id, email, role, isMember, memberUntil, createdAt };
@@ -18,15 +18,15 @@ export function readAccount({ db, now }: Services, userId: string): Account {
   return toAccount(user, now());
 }
 
-export function findUserByEmail({ db }: Services, email: string): UserRow | undefined {
+export function findUserByEmail({ db }: Services, email: string): StoredUser | undefined {
   return db.select().from(users).where(eq(users.email, email)).get();
 }
 
-export function findOrCreateUser(services: Services, email: string): UserRow {
+export function findOrCreateUser(services: Services, email: string): StoredUser {
   const known = findUserByEmail(services, email);
   if (known) return known;
   const createdAt = new Date(services.now()).toISOString();
-  const user: UserRow = {
+  const user: StoredUser = {
     id: randomUUID(),
     email,
     role: 'collector',
@@ -40,7 +40,7 @@ export function findOrCreateUser(services: Services, email: string): UserRow {
 export function setStanding(
   { db }: Services,
   userId: string,
-  standing: Partial<Pick<UserRow, 'role' | 'memberUntil'>>,
+  standing: Partial<Pick<StoredUser, 'role' | 'memberUntil'>>,
 ): void {
   db.update(users).set(standing).where(eq(users.id, userId)).run();
 }

@@ -2,7 +2,7 @@ import {
   codeReplySchema,
   codeRequestSchema,
   refreshRequestSchema,
-  type Tokens,
+  type IssuedTokens,
   tokensSchema,
   verifyRequestSchema,
 } from '@bookbox/schemas';
@@ -38,7 +38,11 @@ export function addSignInRoutes(api: Api, services: Services): void {
   const countCode = createRateLimit(limits.codesPerAddressPerHour, 60 * MINUTE, now);
   const post = { method: 'post' as const, security: [] };
 
-  async function issue(c: Context, session: DeviceSession, inCookie: boolean): Promise<Tokens> {
+  async function issue(
+    c: Context,
+    session: DeviceSession,
+    inCookie: boolean,
+  ): Promise<IssuedTokens> {
     const account = readAccount(services, session.userId);
     const accessToken = await signAccessToken(services, session);
     const refreshToken = refreshTokenOf(services.secret, session);

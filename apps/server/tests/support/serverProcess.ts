@@ -1,4 +1,4 @@
-import type { Tokens } from '@bookbox/schemas';
+import type { IssuedTokens } from '@bookbox/schemas';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -47,7 +47,7 @@ export async function startServerProcess(command: string[], env: Env, cwd?: stri
     const code = script.printed(/code is (\d{6})/);
     await stranger.post('/auth/code', { email });
     const { body } = await stranger.post('/auth/verify', { email, code: await code });
-    const { account, accessToken, refreshToken } = body as Required<Tokens>;
+    const { account, accessToken, refreshToken } = body as Required<IssuedTokens>;
     const headers = { authorization: `Bearer ${accessToken}` };
     return { id: account.id, refreshToken, headers, ...callerWith(headers) };
   }

@@ -1,4 +1,4 @@
-import type { Tokens } from '@bookbox/schemas';
+import type { IssuedTokens } from '@bookbox/schemas';
 import { randomBytes } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -71,7 +71,7 @@ export function createTestServer(options: TestServerOptions = {}) {
     await stranger.post('/auth/code', { email });
     const reply = await stranger.post('/auth/verify', { email, code: codeFor(email) });
     if (reply.status !== 200) throw new Error(`Sign-in failed: ${reply.body.message}`);
-    const { account, accessToken, refreshToken } = reply.body as Required<Tokens>;
+    const { account, accessToken, refreshToken } = reply.body as Required<IssuedTokens>;
     if (standing) setStanding(services, account.id, standing);
     const headers = { authorization: `Bearer ${accessToken}` };
     const caller = createCaller(fetchInProcess, headers);

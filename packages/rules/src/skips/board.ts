@@ -78,7 +78,7 @@ export function countToAnswer(boxes: readonly BoxState[], now: number): number {
   return boxes.reduce((count, box) => count + waiting(box), 0);
 }
 
-export interface TimeLeft {
+export interface TimeToClose {
   unit: 'minutes' | 'hours' | 'days';
   count: number;
   /** Calendar days from the user's today to their last day. */
@@ -86,7 +86,7 @@ export interface TimeLeft {
 }
 
 /** Rounded down, so that it never promises time that is not there. */
-export function timeLeft(closesAt: number, clock: Clock): TimeLeft {
+export function timeToClose(closesAt: number, clock: Clock): TimeToClose {
   const hours = (closesAt - clock.now) / HOUR_MS;
   const daysAway = daysBetween(today(clock), localDate(closesAt - 1, clock.zone));
   if (hours < 1) return { unit: 'minutes', count: Math.max(0, Math.floor(hours * 60)), daysAway };
@@ -118,7 +118,7 @@ export function decisionBoard(boxes: readonly BoxState[], clock: Clock): Decisio
       .sort((a, b) => b.cycle.closesAt - a.cycle.closesAt || byName(a, b)),
     open: listed.length,
     undecided: undecided.length,
-    closingToday: undecided.filter(({ cycle }) => timeLeft(cycle.closesAt, clock).daysAway === 0)
+    closingToday: undecided.filter(({ cycle }) => timeToClose(cycle.closesAt, clock).daysAway === 0)
       .length,
   };
 }

@@ -29,7 +29,7 @@ export interface BoxState extends BoxInput, Schedule {
   validUntil: number;
 }
 
-export function scheduleOf({ subscription, plan }: Omit<BoxInput, 'records'>): Schedule {
+function scheduleOf({ subscription, plan }: Omit<BoxInput, 'records'>): Schedule {
   const { startedAt, pastTerms } = subscription;
   const { billingDay } = pastTerms[0] ?? subscription;
   const firstMonth =

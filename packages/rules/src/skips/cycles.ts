@@ -31,7 +31,7 @@ export function boxMonthOf(cycle: Cycle, policy: SkipPolicy): string {
   return monthAt(cycle.index + (policy.boxMonthOffset ?? 0));
 }
 
-export function priceIn(month: string, subscription: Subscription): Priced {
+function priceIn(month: string, subscription: Subscription): Priced {
   const { price, currency, rate, rateCurrency } =
     subscription.pastPrices.find(({ before }) => month < before) ?? subscription;
   return { price, currency, rate, rateCurrency };

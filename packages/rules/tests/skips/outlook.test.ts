@@ -5,7 +5,7 @@ import {
   judgePencilled,
   nextSkippable,
   skipLink,
-  timeLeft,
+  timeToClose,
 } from '../../src';
 import { aBox, at, JUNE_FIRST, months } from './support';
 
@@ -56,7 +56,7 @@ it.each([
   ['2027-06-04T22:30:00Z', { unit: 'hours', count: 24, daysAway: 1 }],
   ['2027-06-02T23:30:00Z', { unit: 'days', count: 2, daysAway: 2 }],
 ])('rounds the time left at %s down', (time, left) => {
-  expect(timeLeft(Date.parse('2027-06-05T23:00:00Z'), at(time))).toEqual(left);
+  expect(timeToClose(Date.parse('2027-06-05T23:00:00Z'), at(time))).toEqual(left);
 });
 
 it('sends a skip to https links only', () => {

@@ -1,25 +1,25 @@
-import { type Tokens, tokensSchema } from '@bookbox/schemas';
+import { type IssuedTokens, tokensSchema } from '@bookbox/schemas';
 import { type AxiosInstance, CanceledError, type InternalAxiosRequestConfig } from 'axios';
 import type { TokenVault } from '../../platform/keychain.types';
 import { apiStatus, isFinalRefusal } from './failures';
 
-export interface Identity {
+export interface ServerAccount {
   server: string;
   accountId: string;
 }
 
-interface Login extends Identity {
+interface Login extends ServerAccount {
   accessToken?: string;
   renewal?: Promise<string>;
 }
 
 type Request = InternalAxiosRequestConfig & { login?: Login; isRetry?: boolean };
 
-export interface Credentials {
+export interface TokenKeeper {
   /** From now on requests go to this server as this account. With null they fail. */
-  use(identity: Identity | null, accessToken?: string): void;
+  use(identity: ServerAccount | null, accessToken?: string): void;
   /** Exchanges a one-time code for tokens, and keeps the refresh token. */
-  verify(server: string, email: string, code: string): Promise<Tokens>;
+  verify(server: string, email: string, code: string): Promise<IssuedTokens>;
   /** Forgets the refresh token, and tells the server if it can be reached. */
   revoke(server: string): Promise<void>;
 }
@@ -29,7 +29,7 @@ export function attachCredentials(
   http: AxiosInstance,
   vault: TokenVault,
   onRefused: () => void,
-): Credentials {
+): TokenKeeper {
   let current: Login | null = null;
 
   async function renew(login: Login): Promise<string> {

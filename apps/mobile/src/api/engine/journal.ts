@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '../../platform/storage.types';
 
 /** Raise it when a stored entry changes shape, and convert older ones when they are read. */
-export const DEVICE_FORMAT = 1;
+const DEVICE_FORMAT = 1;
 
 /** In UTF-16 units. Android cannot read a row above 2 MB. */
 const PART_LENGTH = 250_000;

@@ -13,7 +13,7 @@ import { importedLabel } from './bookLabels';
 const MOST_LISTED = 3;
 
 /** The warning in one line, or null when nothing matches. */
-export function duplicateHeadline(
+function duplicateHeadline(
   matches: readonly DuplicateMatch[],
   t: TFunction<'library'>,
 ): string | null {

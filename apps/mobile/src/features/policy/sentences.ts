@@ -20,7 +20,7 @@ function deadline(
     : t('says.daysBefore', { count: daysBeforeCharge });
 }
 
-export function yearWords(policy: SkipPolicy): string {
+function yearWords(policy: SkipPolicy): string {
   return t(`year.${policy.yearBasis ?? 'rolling'}`);
 }
 

@@ -7,7 +7,7 @@ import { NewerFormatError } from '../../api/engine/journal';
 import { errorMessage } from '../../api/http';
 import { queryClient } from '../../api/queryClient';
 import { useMirrorState } from '../../api/replica';
-import { followSession, resumeSession, signOut, useSession } from '../../api/session';
+import { followSession, resumeSession, leaveAccount, useSession } from '../../api/session';
 import { syncNow, useConnection } from '../../api/sync';
 import { Action } from '../../components/Action';
 import { Blank } from '../../components/Blank';
@@ -44,7 +44,7 @@ function Waiting(): ReactElement {
             <LoadingRows />
           </>
         )}
-        {failure ? <Action label={t('signOut')} onPress={() => void signOut()} /> : null}
+        {failure ? <Action label={t('signOut')} onPress={() => void leaveAccount()} /> : null}
       </Column>
     </DoorPage>
   );

@@ -5,7 +5,7 @@ import type { Photo } from '@bookbox/schemas';
 export const BOOK_HEIGHT = 280;
 /** Room above the books, into which the chosen one rises. */
 export const LIFT = space.lg;
-export const BOOK_GAP = 2;
+const BOOK_GAP = 2;
 
 /** A book is as thick as its photos show. */
 export function bookWidth(faces: FaceSet<Photo> | undefined): number {

@@ -1,4 +1,4 @@
-import { timeLeft } from '@bookbox/rules';
+import { timeToClose } from '@bookbox/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tag } from '../../components/Tag';
@@ -8,7 +8,7 @@ const SOON_DAYS = 3;
 
 export function Countdown({ closesAt }: { closesAt: number }): ReactElement {
   const { t } = useTranslation('skips');
-  const { unit, count, daysAway } = timeLeft(closesAt, useClock());
+  const { unit, count, daysAway } = timeToClose(closesAt, useClock());
   const tone = daysAway === 0 ? 'danger' : daysAway <= SOON_DAYS ? 'caution' : 'neutral';
   return <Tag tone={tone} label={t(`left.${unit}`, { count })} />;
 }

@@ -12,7 +12,7 @@ import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
 import { DeleteAccountSheet } from '../../features/account/DeleteAccountSheet';
 import { ExportRows } from '../../features/account/ExportRows';
-import { SignOutSheet } from '../../features/account/SignOutSheet';
+import { LeaveSheet } from '../../features/account/LeaveSheet';
 import { HomeCurrencyField } from '../../features/money/HomeCurrencyField';
 import { dateLabel } from '../../locales/dates';
 
@@ -65,7 +65,7 @@ export function SettingsScreen(): ReactElement {
           />
         </Panel>
       </Part>
-      {asking === 'signOut' && <SignOutSheet onClose={close} />}
+      {asking === 'signOut' && <LeaveSheet onClose={close} />}
       {asking === 'erase' && <DeleteAccountSheet onClose={close} />}
     </Page>
   );

@@ -18,7 +18,7 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Stepper } from '../../components/Stepper';
 import { DayAgenda } from '../../features/calendar/DayAgenda';
-import { MonthGrid } from '../../features/calendar/MonthGrid';
+import { DayGrid } from '../../features/calendar/DayGrid';
 import { usePreorders } from '../../features/preorders/usePreorders';
 import { useBoxes } from '../../features/skips/useBoxes';
 import { monthLabel } from '../../locales/dates';
@@ -54,7 +54,7 @@ export function CalendarScreen(): ReactElement {
           back={{ label: t('previous'), onPress: () => setPicked(addMonths(month, -1)) }}
           forward={{ label: t('next'), onPress: () => setPicked(addMonths(month, 1)) }}
         />
-        <MonthGrid month={month} agenda={agenda} today={day} chosen={chosen} onChoose={setPicked} />
+        <DayGrid month={month} agenda={agenda} today={day} chosen={chosen} onChoose={setPicked} />
       </Column>
       {boxes.length > 0 && isPastLastCycle(month, monthOf(day)) && <Notice text={t('tooFar')} />}
       {boxes.length === 0 && agenda.size === 0 ? (

@@ -2,7 +2,7 @@ import { expect, test as withEmptyAccount } from '../support';
 import { button, openTab } from '../support/skips';
 import { askForCode } from '../support/steps';
 import { audit, catchOtherHosts } from './audit';
-import { routePaths, test, VISITS, walk } from './screens';
+import { routePaths, test, VISITS, visitScreen } from './screens';
 
 const VISITS_PER_TEST = 6;
 
@@ -17,7 +17,7 @@ for (let from = 0; from < VISITS.length; from += VISITS_PER_TEST) {
   test(`accessible, and calling no other host: ${names}`, async ({ page, baseURL }) => {
     test.slow();
     const elsewhere = await catchOtherHosts(page, baseURL!);
-    for (const visit of visits) await walk(page, visit, (name) => audit(page, name));
+    for (const visit of visits) await visitScreen(page, visit, (name) => audit(page, name));
     expect(elsewhere).toEqual([]);
   });
 }

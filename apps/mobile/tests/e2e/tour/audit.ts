@@ -47,7 +47,7 @@ function layoutFaults(page: Page): Promise<string[]> {
 }
 
 /** Plays a phone's larger text: type and line height grow, and nothing else does. */
-export function enlargeText(page: Page, scale: number): Promise<void> {
+function enlargeText(page: Page, scale: number): Promise<void> {
   return page.evaluate((scale) => {
     for (const { style } of [...document.styleSheets].flatMap(({ cssRules }) => [...cssRules])) {
       for (const property of ['fontSize', 'lineHeight']) {

@@ -81,7 +81,7 @@ export function routePaths(): Map<string, string> {
   return new Map(routes.map(([, name, path]) => [name, path]));
 }
 
-export function addressOf({ route, params }: Visit): string {
+function addressOf({ route, params }: Visit): string {
   const query = new URLSearchParams(params);
   const path = routePaths()
     .get(route)!
@@ -94,7 +94,11 @@ export function addressOf({ route, params }: Visit): string {
 }
 
 /** Opens the screen and then each of its sheets, and calls `inspect` on each. */
-export async function walk(page: Page, visit: Visit, inspect: (name: string) => Promise<void>) {
+export async function visitScreen(
+  page: Page,
+  visit: Visit,
+  inspect: (name: string) => Promise<void>,
+) {
   await page.goto(addressOf(visit));
   await expect(page.getByText(visit.shows).filter({ visible: true }).first()).toBeVisible();
   await inspect(visit.route);

@@ -47,7 +47,7 @@ export function nativeImage(
   return image as Image;
 }
 
-export function imageOfRgba({ buffer, width, height }: Omit<RawPixelData, 'pixelFormat'>) {
+function imageOfRgba({ buffer, width, height }: Omit<RawPixelData, 'pixelFormat'>) {
   const bytes = new Uint8Array(buffer);
   return nativeImage(width, height, (x, y) => {
     const at = (y * width + x) * 4;

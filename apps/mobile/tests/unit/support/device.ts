@@ -1,13 +1,13 @@
 import type { Change, RecordKind, Row } from '@bookbox/schemas';
 import axios from 'axios';
 import { randomUUID } from 'node:crypto';
-import { attachCredentials, type Identity } from '../../../src/api/engine/credentials';
+import { attachCredentials, type ServerAccount } from '../../../src/api/engine/credentials';
 import { Mirror } from '../../../src/api/engine/mirror';
 import { Syncer } from '../../../src/api/engine/syncer';
 import type { TokenVault } from '../../../src/platform/keychain.types';
 import type { KeyValueStorage } from '../../../src/platform/storage.types';
 
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const rows = new Map<string, string>();
   const disk = { rows, isFull: false, written: 0 };
   const storage: KeyValueStorage = {
@@ -41,7 +41,10 @@ interface Options {
 export function createDevice({ server, fetch, now, backoff = () => 2 ** 30 }: Options) {
   const disk = createMemoryStorage();
   const rejections: unknown[] = [];
-  const session = { identity: null as Identity | null, token: undefined as string | undefined };
+  const session = {
+    identity: null as ServerAccount | null,
+    token: undefined as string | undefined,
+  };
   const vault: TokenVault = {
     usesCookie: false,
     read: async () => session.token,

@@ -12,4 +12,4 @@ export const users = sqliteTable('users', {
   createdAt: text('created_at').notNull(),
 });
 
-export type UserRow = typeof users.$inferSelect;
+export type StoredUser = typeof users.$inferSelect;

@@ -18,7 +18,7 @@ interface Props {
   onChoose(date: string): void;
 }
 
-export function MonthGrid({ month, agenda, today, chosen, onChoose }: Props): ReactElement {
+export function DayGrid({ month, agenda, today, chosen, onChoose }: Props): ReactElement {
   const { t } = useTranslation('calendar');
   return (
     <Column gap="xs" style={styles.grid}>

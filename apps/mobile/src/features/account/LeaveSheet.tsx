@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorMessage } from '../../api/http';
-import { signOut } from '../../api/session';
+import { leaveAccount } from '../../api/session';
 import { useSyncStatus } from '../../api/sync';
 import { Action } from '../../components/Action';
 import { Notice } from '../../components/Notice';
@@ -10,11 +10,11 @@ import { Sheet } from '../../components/Sheet';
 import { Txt } from '../../components/Txt';
 import { showToast } from '../../state/toasts';
 
-export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
+export function LeaveSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation('account');
   const { pending } = useSyncStatus();
   const { mutate, isPending } = useMutation({
-    mutationFn: signOut,
+    mutationFn: leaveAccount,
     onError: (error) => showToast({ tone: 'error', text: errorMessage(error) }),
   });
   return (
