@@ -2,6 +2,7 @@ import { COLUMN_WIDTH, space } from '@bookbox/design';
 import {
   createContext,
   useContext,
+  useDeferredValue,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -22,6 +23,11 @@ interface Props extends PageHeaderProps, PropsWithChildren {
   footer?: ReactNode;
 }
 
+/** A page opens with its header, and its content follows without holding up the next tap. */
+function AfterOpening({ children }: PropsWithChildren): ReactNode {
+  return useDeferredValue(true, false) ? children : null;
+}
+
 export function Page({ fill, footer, children, ...header }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom, right, left } = useSafeAreaInsets();
@@ -33,13 +39,18 @@ export function Page({ fill, footer, children, ...header }: Props): ReactElement
         <PageHeader {...header} />
         {useContext(PageBanner)}
         <View style={styles.fill}>
-          {fill ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
+          <AfterOpening>
+            {fill ? (
+              children
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </AfterOpening>
           <ToastStack />
         </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -7,6 +7,9 @@ function Gap(): ReactElement {
   return <View style={styles.gap} />;
 }
 
+/** In points beyond the screen: about one card, since each costs time at every edit. */
+const DRAWN_AHEAD = 150;
+
 // Holding the old first row in place would hide rows that a filter or a save puts above it.
 const FROM_THE_TOP = { disabled: true };
 
@@ -20,6 +23,7 @@ export function PageList<Item>(
       ItemSeparatorComponent={Gap}
       contentContainerStyle={content}
       maintainVisibleContentPosition={FROM_THE_TOP}
+      drawDistance={DRAWN_AHEAD}
       {...props}
     />
   );

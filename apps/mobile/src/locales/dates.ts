@@ -11,18 +11,30 @@ const DATE_FORMATS = {
 
 const MONTH_FORMATS = { short: 'MMM', name: 'MMMM', brief: 'MMM YYYY', full: 'MMMM YYYY' } as const;
 
+const MOST_REMEMBERED = 5000;
+const labels = new Map<string, string>();
+
+/** Remembered, because a calendar or a list asks for the same few labels at every redraw. */
+function inWords(wall: number, format: string): string {
+  const key = `${wall} ${format}`;
+  if (labels.size > MOST_REMEMBERED) labels.clear();
+  const label = labels.get(key) ?? moment.utc(wall).format(format);
+  labels.set(key, label);
+  return label;
+}
+
 /** A `yyyy-mm-dd` date in words. */
 export function dateLabel(date: string, style: keyof typeof DATE_FORMATS = 'full'): string {
-  return moment.utc(utcMidnight(date)).format(DATE_FORMATS[style]);
+  return inWords(utcMidnight(date), DATE_FORMATS[style]);
 }
 
 /** A `yyyy-mm` month in words. */
 export function monthLabel(month: string, style: keyof typeof MONTH_FORMATS = 'full'): string {
-  return moment.utc(utcMidnight(`${month}-01`)).format(MONTH_FORMATS[style]);
+  return inWords(utcMidnight(`${month}-01`), MONTH_FORMATS[style]);
 }
 
 export function timeLabel(instant: number, zone: string): string {
-  return moment.utc(wallTime(instant, zone)).format('HH:mm');
+  return inWords(wallTime(instant, zone), 'HH:mm');
 }
 
 /** An instant as the user's local date and time: "31 January, 16:00". */
@@ -31,7 +43,7 @@ export function instantLabel(
   zone: string,
   style: keyof typeof DATE_FORMATS = 'long',
 ): string {
-  return moment.utc(wallTime(instant, zone)).format(`${DATE_FORMATS[style]}, HH:mm`);
+  return inWords(wallTime(instant, zone), `${DATE_FORMATS[style]}, HH:mm`);
 }
 
 /** When a cycle closes. Midnight reads as 23:59, since "00:00" would name the day after. */

@@ -57,9 +57,9 @@ export const TabButton = memo(function TabButton({
   );
 });
 
-export function DecisionsTabButton(props: Props): ReactElement {
+export const DecisionsTabButton = memo(function DecisionsTabButton(props: Props): ReactElement {
   return <TabButton {...props} count={countToAnswer(useBoxes(), useClock().now)} />;
-}
+});
 
 const useStyles = themed((palette) =>
   StyleSheet.create({

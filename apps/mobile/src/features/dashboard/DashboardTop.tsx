@@ -1,6 +1,6 @@
 import { space } from '@bookbox/design';
 import { formatTotal, isZeroTotal, monthOf, spendingIn, today } from '@bookbox/rules';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSettings } from '../../api/records';
@@ -15,7 +15,7 @@ import { UnconfirmedSkips } from '../subscription/OpenQuestions';
 
 function Totals(): ReactElement | null {
   const { t } = useTranslation('skips');
-  const ledger = useLedger();
+  const ledger = useDeferredValue(useLedger());
   const settings = useSettings();
   const month = monthOf(today(useClock()));
   const spent = useMemo(() => spendingIn(month, ledger, settings).spent, [month, ledger, settings]);
