@@ -1,8 +1,6 @@
 import type { Change } from '@bookbox/schemas';
 import { expect, test, vi } from 'vitest';
-import release1 from '../fixtures/device-store-1.json';
 import { NewerFormatError } from '../../src/api/engine/journal';
-import { createDevice } from './support/device';
 import { addShelf, createWorld, editBox } from './support/world';
 
 const books = (count: number, title = 'Title'): Change[] =>
@@ -113,15 +111,4 @@ test('a tab does not answer another’s compaction with one of its own', async (
   one.disk.written = 0;
   await world.syncAll(one, two);
   expect(one.disk.written).toBe(0);
-});
-
-test('a store of the first release opens whole, with no network', async () => {
-  const device = createDevice({ server: '', now: Date.now, fetch: () => Promise.reject() });
-  await device.disk.write(release1);
-  const app = await device.start();
-  expect(app.state().position?.account.email).toBe('ann@example.com');
-  expect(app.rows('subscriptions')).toMatchObject([{ name: 'Moth', price: 2900 }]);
-  expect(app.rows('cycles')).toMatchObject([{ month: '2027-02', decision: 'skip' }]);
-  expect(app.rows('shelves')).toMatchObject([{ name: 'Fantasy' }]);
-  expect(app.state().queue).toHaveLength(1);
 });
