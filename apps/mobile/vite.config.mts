@@ -13,6 +13,8 @@ const alias = [
 
 export default defineConfig(({ mode }) => ({
   base: '/app/',
+  // Copied as it is, so that the fonts' licences ship with them.
+  publicDir: 'assets/licences',
   plugins: [
     babel({
       presets: [

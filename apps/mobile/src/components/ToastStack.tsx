@@ -1,7 +1,7 @@
 import { space } from '@bookbox/design';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, type ReactElement } from 'react';
+import { useContext, useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { removeToast, useToastMessages, type ToastMessage } from '../state/toasts';
@@ -30,7 +30,8 @@ function ToastCard({ message }: { message: ToastMessage }): ReactElement {
 }
 
 function Messages(): ReactElement {
-  const { messages } = useToastMessages();
+  // The change that a toast reports is painted first.
+  const messages = useDeferredValue(useToastMessages().messages);
   return (
     <Column gap="sm" style={styles.stack}>
       {messages.map((message) => (

@@ -3,6 +3,7 @@ import { daysBetween, HOUR_MS, monthIndex } from '../time/calendar';
 import { localDate, today, type Clock } from '../time/zones';
 import { opensAt, type BoxState } from './boxState';
 import type { Cycle } from './cycles';
+import { isUnconfirmed } from './verdict';
 
 export interface BoxCycle {
   box: BoxState;
@@ -29,11 +30,6 @@ export interface DecisionBoard {
   closingToday: number;
 }
 
-/** The box's portal was opened, and the user has not said whether they skipped. */
-export function isUnconfirmed(cycle: Cycle): boolean {
-  return cycle.record?.skipStartedAt != null && cycle.decision !== 'skip';
-}
-
 export function awaitsAnswer(cycle: Cycle): boolean {
   return cycle.decision === 'undecided' || isUnconfirmed(cycle);
 }
@@ -52,14 +48,18 @@ function cyclesIn(boxes: readonly BoxState[], month: string): BoxCycle[] {
 
 /** An unconfirmed skip stays in sight even before its window opens. */
 function listedCycles(box: BoxState, now: number): Cycle[] {
-  return box.cycles.filter(
-    (cycle) => cycle.closesAt > now && (box.open.includes(cycle) || isUnconfirmed(cycle)),
+  const early = box.unconfirmed.filter(
+    (cycle) => cycle.closesAt > now && !box.open.includes(cycle),
   );
+  return [...box.open, ...early];
 }
 
 /** Closed cycles of which it is not known whether they were skipped, oldest first. */
 export function unansweredCycles(box: BoxState, now: number): Cycle[] {
-  return box.cycles.filter((cycle) => cycle.closesAt <= now && awaitsAnswer(cycle));
+  const closed = box.unconfirmed.filter(
+    (cycle) => cycle.closesAt <= now && cycle.decision !== 'undecided',
+  );
+  return [...box.missed, ...closed].sort((a, b) => a.index - b.index);
 }
 
 /** Skips that were started and not confirmed, while there is still time to make them. */

@@ -3,7 +3,7 @@ import { endOfDay, today, type Clock } from '../time/zones';
 import { listCycles, type Cycle, type Schedule } from './cycles';
 import { defaultFirstMonth, termsFor, windowOpensAt } from './dates';
 import { termsHistory } from './policy';
-import { isMissed, skipVerdict, type SkipVerdict } from './verdict';
+import { isMissed, isUnconfirmed, skipVerdict, type SkipVerdict } from './verdict';
 
 export interface BoxInput {
   subscription: Subscription;
@@ -22,6 +22,7 @@ export interface BoxState extends BoxInput, Schedule {
   /** Cycles whose window is open, decided or not. */
   open: readonly Cycle[];
   missed: readonly Cycle[];
+  unconfirmed: readonly Cycle[];
   nextCharge: Cycle | null;
   /** The next billing date, whatever was decided. */
   renewalDate: string | null;
@@ -72,6 +73,7 @@ export function boxState(input: BoxInput, clock: Clock): BoxState {
       : null,
     open: windows.filter(({ from }) => from <= clock.now).map((window) => window.cycle),
     missed: cycles.filter((each) => isMissed(each, clock.now)),
+    unconfirmed: cycles.filter(isUnconfirmed),
     nextCharge:
       uncharged.find(({ decision }) => decision !== 'skip' && decision !== 'not_shipped') ?? null,
     renewalDate: uncharged[0]?.chargeDate ?? null,

@@ -95,3 +95,8 @@ export function skipVerdict(history: SkipHistory, cycle: Cycle, clock: Clock): S
   }
   return verdict;
 }
+
+/** The box's portal was opened, and the user has not said whether they skipped. */
+export function isUnconfirmed(cycle: Cycle): boolean {
+  return cycle.record?.skipStartedAt != null && cycle.decision !== 'skip';
+}
