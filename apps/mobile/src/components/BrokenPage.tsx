@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Blank } from './Blank';
-import { Page } from './Page';
+import { ScreenPage } from './ScreenPage';
 
 /** Stands in for a screen that failed while it was drawn. */
 export function BrokenPage({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
   const retry = { label: t('retry'), onPress: () => resetErrorBoundary() };
   return (
-    <Page title={t('appName')} tab={!useNavigation().canGoBack()}>
+    <ScreenPage title={t('appName')} tab={!useNavigation().canGoBack()}>
       <Blank
         icon={TriangleAlert}
         tone="danger"
@@ -19,6 +19,6 @@ export function BrokenPage({ resetErrorBoundary }: FallbackProps): ReactElement 
         body={t('broken.body')}
         action={retry}
       />
-    </Page>
+    </ScreenPage>
   );
 }

@@ -4,8 +4,8 @@ import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from
 import { useTranslation } from 'react-i18next';
 import { Action } from './Action';
 import { AskSheet } from './AskSheet';
-import { Page } from './Page';
-import type { PageHeaderProps } from './PageHeader';
+import { ScreenPage } from './ScreenPage';
+import type { TitleBarProps } from './TitleBar';
 import { Txt } from './Txt';
 
 interface SaveProps<Input extends FieldValues, Output> {
@@ -67,12 +67,12 @@ export function FormPage<Input extends FieldValues, Output>({
   actions,
   children,
   ...save
-}: SaveProps<Input, Output> & PageHeaderProps & PropsWithChildren): ReactElement {
+}: SaveProps<Input, Output> & TitleBarProps & PropsWithChildren): ReactElement {
   return (
     <FormProvider {...save.form}>
-      <Page title={title} caption={caption} actions={actions} footer={<SaveBar {...save} />}>
+      <ScreenPage title={title} caption={caption} actions={actions} footer={<SaveBar {...save} />}>
         {children}
-      </Page>
+      </ScreenPage>
     </FormProvider>
   );
 }

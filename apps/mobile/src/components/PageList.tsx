@@ -13,7 +13,7 @@ const DRAWN_AHEAD = 150;
 // Holding the old first row in place would hide rows that a filter or a save puts above it.
 const FROM_THE_TOP = { disabled: true };
 
-/** A long list with the page's margins, for a `Page` with `fill`. */
+/** A long list with the page's margins, for a `ScreenPage` with `fill`. */
 export function PageList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement {

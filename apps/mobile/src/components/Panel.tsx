@@ -5,7 +5,7 @@ import { useTints } from './tints';
 
 interface Props extends ViewProps {
   tone?: Tone;
-  /** No padding, for a panel of `ListRow`s. */
+  /** No padding, for a panel of `EntryRow`s. */
   flush?: boolean;
 }
 

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Glyph } from '../Glyph';
-import { ListRow } from '../ListRow';
+import { EntryRow } from '../EntryRow';
 import { Sheet } from '../Sheet';
 import { Touch } from '../Touch';
 import { Txt } from '../Txt';
@@ -38,7 +38,7 @@ export function SelectSheet<Value>(
       )}
       <View role="radiogroup" aria-label={props.label} style={styles.list}>
         {found.slice(0, MOST_LISTED).map(({ value, label }) => (
-          <ListRow
+          <EntryRow
             key={String(value)}
             role="radio"
             aria-checked={value === props.value}

@@ -1,12 +1,7 @@
 /** The fields, each bound by `name` to the form of the `FormPage` or `FormProvider` around it. */
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import {
-  ChoiceBox,
-  MultiChoiceBox,
-  type ChoiceBoxProps,
-  type MultiChoiceBoxProps,
-} from './ChoiceBox';
+import { ChoiceBox, type ChoiceBoxProps } from './ChoiceBox';
 import { DateBox, type DateBoxProps } from './DateBox';
 import { SelectBox } from './SelectBox';
 import { TextBox, type TextBoxProps } from './TextBox';
@@ -47,13 +42,6 @@ export function FormDate({ name, ...props }: Bound<DateBoxProps>): ReactElement 
 
 export function FormChoice<Value>({ name, ...props }: Bound<ChoiceBoxProps<Value>>): ReactElement {
   return <ChoiceBox {...props} {...useBinding<Value>(name)} />;
-}
-
-export function FormMultiChoice<Value>({
-  name,
-  ...props
-}: Bound<MultiChoiceBoxProps<Value>>): ReactElement {
-  return <MultiChoiceBox {...props} {...useBinding<Value[]>(name)} />;
 }
 
 export function FormSelect<Value>({ name, ...props }: Bound<ChoiceBoxProps<Value>>): ReactElement {

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorMessage } from '../../api/http';
 import { readRecordMap, readRecords, useAccount } from '../../api/records';
-import { ListRow } from '../../components/ListRow';
+import { EntryRow } from '../../components/EntryRow';
 import { saveFile } from '../../platform/saveFile';
 import { readClock } from '../../state/clock';
 import { showToast } from '../../state/toasts';
@@ -38,14 +38,14 @@ export function ExportRows(): ReactElement {
   }
   return (
     <>
-      <ListRow
+      <EntryRow
         icon={FileBraces}
         title={t('export.json')}
         detail={t('export.jsonDetail')}
         trailing={null}
         onPress={exportEverything}
       />
-      <ListRow
+      <EntryRow
         icon={FileSpreadsheet}
         title={t('export.csv')}
         detail={t('export.csvDetail')}

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/ListRow';
+import { EntryRow } from '../../components/EntryRow';
 import { closingLabel, instantLabel } from '../../locales/dates';
 import { KIND_LOOKS } from './kindLooks';
 
@@ -33,7 +33,7 @@ export function AgendaRow({ item, zone }: { item: AgendaItem; zone: string }): R
     else navigation.navigate('Sales', { id });
   };
   return (
-    <ListRow
+    <EntryRow
       icon={KIND_LOOKS[kind].icon}
       iconInk={KIND_LOOKS[kind].ink}
       title={item.title}

@@ -1,7 +1,7 @@
 import { firstBusyDay, type Agenda } from '@bookbox/rules';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/ListRow';
+import { EntryRow } from '../../components/EntryRow';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
 import { dateLabel } from '../../locales/dates';
@@ -26,7 +26,7 @@ export function DayAgenda({ date, agenda, zone, onChoose }: Props): ReactElement
     <Part title={dateLabel(date, 'spoken')}>
       <Panel flush>
         {items?.map((item) => <AgendaRow key={item.kind + item.id} item={item} zone={zone} />) ?? (
-          <ListRow
+          <EntryRow
             title={t('freeDay')}
             detail={next ? t('nextDay', { date: dateLabel(next, 'weekday') }) : t('freeMonth')}
             onPress={next ? () => onChoose(next) : undefined}

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import BookUp from 'lucide-react-native/icons/book-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/ListRow';
+import { EntryRow } from '../../components/EntryRow';
 
 /** The catalog finds editions by ISBN, so one without it cannot be offered. */
 export function OfferEdition({ edition }: { edition: Edition }): ReactElement | null {
@@ -11,7 +11,7 @@ export function OfferEdition({ edition }: { edition: Edition }): ReactElement | 
   const navigation = useNavigation();
   if (!edition.isbn) return null;
   return (
-    <ListRow
+    <EntryRow
       icon={BookUp}
       title={t('propose.edition')}
       onPress={() => navigation.navigate('EditionOffer', { editionId: edition.id })}

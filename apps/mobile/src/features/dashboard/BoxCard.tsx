@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Inline } from '../../components/Flex';
-import { ListRow } from '../../components/ListRow';
+import { EntryRow } from '../../components/EntryRow';
 import { Panel } from '../../components/Panel';
 import { Tag } from '../../components/Tag';
 import { Touch } from '../../components/Touch';
@@ -54,7 +54,7 @@ export const BoxCard = memo(function BoxCard({ box }: { box: BoxState }): ReactE
       : t('dashboard.cancelled');
     return (
       <Panel flush>
-        <ListRow title={name} detail={detail} onPress={open} />
+        <EntryRow title={name} detail={detail} onPress={open} />
       </Panel>
     );
   }

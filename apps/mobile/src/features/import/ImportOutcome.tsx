@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../components/Blank';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
 import { themed } from '../../theme/palette';
@@ -35,7 +35,7 @@ export function ImportOutcome({
   if (run.share < 1) {
     const percent = Math.floor(run.share * 100);
     return (
-      <Page title={t('title')}>
+      <ScreenPage title={t('title')}>
         <Panel
           role="progressbar"
           aria-label={t('title')}
@@ -48,7 +48,7 @@ export function ImportOutcome({
             <View style={[styles.bar, { width: `${percent}%` }]} />
           </View>
         </Panel>
-      </Page>
+      </ScreenPage>
     );
   }
 
@@ -57,7 +57,7 @@ export function ImportOutcome({
     run.repeated > 0 && t('doneRepeated', { count: run.repeated }),
   ];
   return (
-    <Page title={t('title')}>
+    <ScreenPage title={t('title')}>
       <Blank
         icon={CircleCheck}
         tone="good"
@@ -66,7 +66,7 @@ export function ImportOutcome({
         action={{ label: t('openLibrary'), onPress: () => showBooks(navigation) }}
       />
       <UndoImport batchId={run.batchId} onUndone={onUndone} />
-    </Page>
+    </ScreenPage>
   );
 }
 

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Action } from '../../components/Action';
 import { TickBox } from '../../components/fields/TickBox';
 import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Part } from '../../components/Part';
 import { useBooks } from '../library/useBooks';
 import { ColumnFields } from './ColumnFields';
@@ -49,7 +49,7 @@ export function ImportSetup({ file, onImport, onOtherFile }: Props): ReactElemen
 
   const count = preview.fresh.length;
   return (
-    <Page
+    <ScreenPage
       title={t('title')}
       caption={t(`sources.${file.table.source}`)}
       footer={
@@ -77,6 +77,6 @@ export function ImportSetup({ file, onImport, onOtherFile }: Props): ReactElemen
         <ColumnFields table={file.table} mapping={mapping} onChange={setMapping} />
       </Part>
       <Action label={t('otherFile')} onPress={onOtherFile} />
-    </Page>
+    </ScreenPage>
   );
 }

@@ -5,9 +5,9 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../api/records';
 import { Blank } from '../../components/Blank';
-import { ListRow } from '../../components/ListRow';
+import { EntryRow } from '../../components/EntryRow';
 import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
 import { dateLabel } from '../../locales/dates';
@@ -28,7 +28,7 @@ export function ImportStart({
   const copies = useRecords('copies');
   const past = useMemo(() => pastImports(copies), [copies]);
   return (
-    <Page title={t('title')}>
+    <ScreenPage title={t('title')}>
       {problem && <Notice tone="danger" title={t('refused')} text={problem} />}
       <Blank
         icon={FileDown}
@@ -40,7 +40,7 @@ export function ImportStart({
         <Part title={t('undo.past')}>
           <Panel flush>
             {past.map(({ batchId, source, count, importedAt }) => (
-              <ListRow
+              <EntryRow
                 key={batchId}
                 title={t(`sources.${source}`)}
                 detail={[
@@ -58,7 +58,7 @@ export function ImportStart({
       <Part title={t('intro.where')}>
         <Panel flush>
           {IMPORT_SOURCES.map((source) => (
-            <ListRow
+            <EntryRow
               key={source}
               title={t(`sources.${source}`)}
               detail={t(`intro.${source}`, LIMITS)}
@@ -66,6 +66,6 @@ export function ImportStart({
           ))}
         </Panel>
       </Part>
-    </Page>
+    </ScreenPage>
   );
 }

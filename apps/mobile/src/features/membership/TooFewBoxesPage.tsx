@@ -3,19 +3,19 @@ import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank } from '../../components/Blank';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 
 export function TooFewBoxesPage({ feature }: { feature: 'review' | 'compare' }): ReactElement {
   const { t } = useTranslation('membership');
   const navigation = useNavigation();
   return (
-    <Page title={t(`${feature}.title`)}>
+    <ScreenPage title={t(`${feature}.title`)}>
       <Blank
         icon={Package}
         title={t(`${feature}.tooFew`)}
         body={t(`${feature}.pitch`)}
         action={{ label: t('addBox'), onPress: () => navigation.navigate('AddSubscription') }}
       />
-    </Page>
+    </ScreenPage>
   );
 }

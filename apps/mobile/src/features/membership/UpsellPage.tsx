@@ -3,7 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank } from '../../components/Blank';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Txt } from '../../components/Txt';
 
 /** Stands in for Review or Compare while the user is not a member. */
@@ -12,7 +12,7 @@ export function UpsellPage({ feature }: { feature: 'review' | 'compare' }): Reac
   const navigation = useNavigation();
   const name = t(`${feature}.title`);
   return (
-    <Page title={name}>
+    <ScreenPage title={name}>
       <Blank
         icon={Sparkles}
         title={t('upsell.title', { name })}
@@ -22,6 +22,6 @@ export function UpsellPage({ feature }: { feature: 'review' | 'compare' }): Reac
       <Txt type="small" ink="faint" centred>
         {t('restIsFree')}
       </Txt>
-    </Page>
+    </ScreenPage>
   );
 }

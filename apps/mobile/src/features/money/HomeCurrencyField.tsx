@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { readRecords, saveChanges, useSettings } from '../../api/records';
 import { SelectBox } from '../../components/fields/SelectBox';
 import { Column } from '../../components/Flex';
-import { ListRow } from '../../components/ListRow';
+import { EntryRow } from '../../components/EntryRow';
 import { Panel } from '../../components/Panel';
 import { CURRENCY_CHOICES } from './currencyChoices';
 import { RateSheet } from './RateSheet';
@@ -38,7 +38,7 @@ export function HomeCurrencyField(): ReactElement {
       {homeRates.length > 0 && (
         <Panel flush>
           {homeRates.map((known) => (
-            <ListRow
+            <EntryRow
               key={known.from}
               title={t('rate.known', { ...known, rate: plainRate(known.rate) })}
               detail={t('rate.knownUse', { from: known.from })}

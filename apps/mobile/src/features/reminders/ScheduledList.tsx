@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Action } from '../../components/Action';
-import { ListRow } from '../../components/ListRow';
+import { EntryRow } from '../../components/EntryRow';
 import { LoadingRows } from '../../components/LoadingRows';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
@@ -37,7 +37,7 @@ export function ScheduledList(): ReactElement {
       </Txt>
       <Panel flush>
         {listed.slice(0, shown).map(({ id, fireAt, title, target }) => (
-          <ListRow
+          <EntryRow
             key={id}
             title={instantLabel(fireAt, zone, 'weekday')}
             detail={title}

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@bookbox/design';
-import { ListRow } from '../../components/ListRow';
+import { EntryRow } from '../../components/EntryRow';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
 import { editBatch, useScanBatch } from './batchStore';
@@ -17,7 +17,7 @@ export function ForAllRow(): ReactElement {
   const [isOpen, setOpen] = useState(false);
   return (
     <Panel flush style={styles.row}>
-      <ListRow
+      <EntryRow
         icon={Layers}
         title={t('batch.forAll')}
         detail={t('batch.forAllHint')}

@@ -13,7 +13,7 @@ import { Action } from '../../components/Action';
 import { Blank } from '../../components/Blank';
 import { Column } from '../../components/Flex';
 import { LoadingRows } from '../../components/LoadingRows';
-import { PageBanner } from '../../components/Page';
+import { PageBanner } from '../../components/ScreenPage';
 import { Txt } from '../../components/Txt';
 import { DoorPage } from './DoorPage';
 import { OfflineBanner } from './OfflineBanner';

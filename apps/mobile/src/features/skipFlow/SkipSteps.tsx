@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Action } from '../../components/Action';
 import { Blank } from '../../components/Blank';
 import { Inline } from '../../components/Flex';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Txt } from '../../components/Txt';
 import { closingLabel, monthLabel } from '../../locales/dates';
 import { PortalView } from '../../platform/PortalView';
@@ -42,13 +42,13 @@ export function SkipSteps(item: BoxCycle): ReactElement {
 
   if (cycle.decision === 'skip') {
     return (
-      <Page {...header}>
+      <ScreenPage {...header}>
         <Blank
           icon={Check}
           tone="good"
           title={t('flow.doneTitle', { month: monthLabel(cycle.month, 'name') })}
         />
-      </Page>
+      </ScreenPage>
     );
   }
 
@@ -69,7 +69,7 @@ export function SkipSteps(item: BoxCycle): ReactElement {
   if (cycle.closesAt <= clock.now) {
     const log = <Action label={t('subscription:logSkip')} onPress={() => void record()} />;
     return (
-      <Page
+      <ScreenPage
         {...header}
         footer={
           isUnconfirmed(cycle) ? (
@@ -88,13 +88,13 @@ export function SkipSteps(item: BoxCycle): ReactElement {
           title={t('flow.closedTitle')}
           body={t('flow.closedText', { when: closingLabel(cycle.closesAt, clock.zone) })}
         />
-      </Page>
+      </ScreenPage>
     );
   }
 
   if (inPortal && link) {
     return (
-      <Page
+      <ScreenPage
         {...header}
         fill
         footer={
@@ -105,7 +105,7 @@ export function SkipSteps(item: BoxCycle): ReactElement {
         }
       >
         <PortalView url={link.url} />
-      </Page>
+      </ScreenPage>
     );
   }
 
@@ -113,12 +113,12 @@ export function SkipSteps(item: BoxCycle): ReactElement {
   const blocked = verdict.blocks.length > 0;
   if (isUnconfirmed(cycle)) {
     return (
-      <Page {...header} footer={answers}>
+      <ScreenPage {...header} footer={answers}>
         <Blank icon={CircleQuestionMark} title={t('confirm.title')} body={t('flow.askBody')} />
         {link && !blocked && (
           <Action kind="quiet" icon={ExternalLink} label={t('flow.openAgain')} onPress={open} />
         )}
-      </Page>
+      </ScreenPage>
     );
   }
 
@@ -148,13 +148,13 @@ export function SkipSteps(item: BoxCycle): ReactElement {
     </>
   );
   return (
-    <Page {...header} footer={footer}>
+    <ScreenPage {...header} footer={footer}>
       <SkipReview {...item} verdict={verdict} />
       {!blocked && (
         <Txt type="small" ink="faint" centred>
           {whereTo}
         </Txt>
       )}
-    </Page>
+    </ScreenPage>
   );
 }

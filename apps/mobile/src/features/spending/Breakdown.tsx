@@ -11,7 +11,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRecords, useSettings } from '../../api/records';
-import { ListRow } from '../../components/ListRow';
+import { EntryRow } from '../../components/EntryRow';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
 import { Txt } from '../../components/Txt';
@@ -35,7 +35,7 @@ function BoxBreakdown({ spending }: { spending: Spending }): ReactElement | null
     <Part title={t('byBox')}>
       <Panel flush>
         {boxes.map(({ subscription: { id, name }, ...split }) => (
-          <ListRow
+          <EntryRow
             key={id}
             title={name}
             detail={(['saved', 'undecided'] as const)
@@ -60,7 +60,7 @@ function PreorderBreakdown({ spending }: { spending: Spending }): ReactElement {
     <Part title={t('preorders')}>
       <Panel flush>
         {charges.slice(0, MOST_PREORDERS).map(({ preorder: { id, store }, edition, spent }) => (
-          <ListRow
+          <EntryRow
             key={id}
             title={edition.title}
             detail={store}
@@ -68,7 +68,7 @@ function PreorderBreakdown({ spending }: { spending: Spending }): ReactElement {
             onPress={() => navigation.navigate('PreorderForm', { id })}
           />
         ))}
-        <ListRow
+        <EntryRow
           ink="accent"
           title={t('allPreorders')}
           detail={unlisted > 0 ? t('unlisted', { count: unlisted }) : undefined}

@@ -17,8 +17,8 @@ import { useTranslation } from 'react-i18next';
 import { saveChanges } from '../../api/records';
 import { Action, IconAction } from '../../components/Action';
 import { Column } from '../../components/Flex';
-import { ListRow } from '../../components/ListRow';
-import { Page } from '../../components/Page';
+import { EntryRow } from '../../components/EntryRow';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
 import { monthLabel } from '../../locales/dates';
@@ -61,7 +61,7 @@ export function CatchUp({ box, past }: { box: BoxState; past: readonly Cycle[] }
     </>
   );
   return (
-    <Page title={t('past.title')} caption={name} footer={footer}>
+    <ScreenPage title={t('past.title')} caption={name} footer={footer}>
       <Column gap="xs">
         <Txt type="heading">{t('past.question')}</Txt>
         <Txt ink="faint">{t('past.body')}</Txt>
@@ -94,7 +94,7 @@ export function CatchUp({ box, past }: { box: BoxState; past: readonly Cycle[] }
         const remove = (): void => setOldPrices(oldPrices.filter((other) => other !== old));
         return (
           <Panel flush key={old.until}>
-            <ListRow
+            <EntryRow
               title={t('past.oldPriceRow', words)}
               trailing={
                 <IconAction
@@ -119,6 +119,6 @@ export function CatchUp({ box, past }: { box: BoxState; past: readonly Cycle[] }
           onClose={() => setPricing(false)}
         />
       )}
-    </Page>
+    </ScreenPage>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Action } from '../../components/Action';
 import { Column, Inline } from '../../components/Flex';
-import { ListRow } from '../../components/ListRow';
+import { EntryRow } from '../../components/EntryRow';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
 import { Txt } from '../../components/Txt';
@@ -43,7 +43,7 @@ function HistoryRow({
   return (
     <Inline gap="none" testID="history-row" style={styles.row}>
       <Column grow>
-        <ListRow
+        <EntryRow
           icon={icon}
           iconInk={tone}
           title={cycleLabel(cycle, box.policy)}

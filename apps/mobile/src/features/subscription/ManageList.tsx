@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { saveChanges } from '../../api/records';
 import { AskSheet } from '../../components/AskSheet';
 import { SelectSheet } from '../../components/fields/SelectBox';
-import { ListRow } from '../../components/ListRow';
+import { EntryRow } from '../../components/EntryRow';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
 import { Sheet } from '../../components/Sheet';
@@ -70,17 +70,17 @@ export function ManageList({ box }: { box: BoxState }): ReactElement {
   return (
     <Part title={t('manage')}>
       <Panel flush>
-        <ListRow icon={SkipBack} title={t('logSkip')} onPress={() => setSheet('skip')} />
-        <ListRow icon={PackageX} title={t('notShipped')} onPress={() => setSheet('not_shipped')} />
-        <ListRow
+        <EntryRow icon={SkipBack} title={t('logSkip')} onPress={() => setSheet('skip')} />
+        <EntryRow icon={PackageX} title={t('notShipped')} onPress={() => setSheet('not_shipped')} />
+        <EntryRow
           icon={CalendarCheck}
           title={t('pastBoxes')}
           onPress={() => navigation.navigate('PastBoxes', { id })}
         />
         {status === 'active' && (
-          <ListRow icon={CircleOff} title={t('cancel')} onPress={() => setSheet('cancel')} />
+          <EntryRow icon={CircleOff} title={t('cancel')} onPress={() => setSheet('cancel')} />
         )}
-        <ListRow
+        <EntryRow
           icon={Trash}
           ink="danger"
           title={t('common:delete')}

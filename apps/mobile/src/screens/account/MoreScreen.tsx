@@ -16,8 +16,8 @@ import Star from 'lucide-react-native/icons/star';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/ListRow';
-import { Page } from '../../components/Page';
+import { EntryRow } from '../../components/EntryRow';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
 import { Txt } from '../../components/Txt';
@@ -66,14 +66,14 @@ export function MoreScreen(): ReactElement {
   const navigation = useNavigation();
   const isMaintainer = useIsMaintainer();
   return (
-    <Page tab title={t('common:tabs.More')}>
+    <ScreenPage tab title={t('common:tabs.More')}>
       {GROUPS.map(([group, links]) => (
         <Part key={group} title={t(`more.groups.${group}`)}>
           <Panel flush>
             {links.map(
               ([name, icon]) =>
                 (name !== 'Moderation' || isMaintainer) && (
-                  <ListRow
+                  <EntryRow
                     key={name}
                     icon={icon}
                     title={t(`more.links.${name}`)}
@@ -87,6 +87,6 @@ export function MoreScreen(): ReactElement {
       <Txt type="small" ink="faint" centred>
         {t('more.independent')}
       </Txt>
-    </Page>
+    </ScreenPage>
   );
 }

@@ -6,8 +6,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../api/records';
-import { ListRow } from '../../components/ListRow';
-import { Page } from '../../components/Page';
+import { EntryRow } from '../../components/EntryRow';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
 import { DeleteAccountSheet } from '../../features/account/DeleteAccountSheet';
@@ -28,16 +28,16 @@ export function SettingsScreen(): ReactElement {
       : t('settings.notMember');
 
   return (
-    <Page title={t('settings.title')}>
+    <ScreenPage title={t('settings.title')}>
       <HomeCurrencyField />
       <Panel flush>
-        <ListRow
+        <EntryRow
           icon={Bell}
           title={t('more.links.Reminders')}
           detail={t('settings.remindersDetail')}
           onPress={() => navigation.navigate('Reminders')}
         />
-        <ListRow
+        <EntryRow
           icon={Gem}
           title={t('more.links.Membership')}
           detail={membership}
@@ -51,13 +51,13 @@ export function SettingsScreen(): ReactElement {
       </Part>
       <Part title={t('settings.account')}>
         <Panel flush>
-          <ListRow
+          <EntryRow
             icon={LogOut}
             title={t('signOut.label')}
             detail={email}
             onPress={() => setAsking('signOut')}
           />
-          <ListRow
+          <EntryRow
             icon={Trash}
             ink="danger"
             title={t('erase.label')}
@@ -67,6 +67,6 @@ export function SettingsScreen(): ReactElement {
       </Part>
       {asking === 'signOut' && <LeaveSheet onClose={close} />}
       {asking === 'erase' && <DeleteAccountSheet onClose={close} />}
-    </Page>
+    </ScreenPage>
   );
 }

@@ -15,7 +15,7 @@ import { Action } from '../../components/Action';
 import { Blank } from '../../components/Blank';
 import { Column } from '../../components/Flex';
 import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Stepper } from '../../components/Stepper';
 import { DayAgenda } from '../../features/calendar/DayAgenda';
 import { DayGrid } from '../../features/calendar/DayGrid';
@@ -42,7 +42,7 @@ export function CalendarScreen(): ReactElement {
   const chosen = picked === month ? firstDay : (picked ?? day);
 
   return (
-    <Page
+    <ScreenPage
       tab
       title={t('title')}
       caption={t('caption')}
@@ -70,6 +70,6 @@ export function CalendarScreen(): ReactElement {
       ) : (
         <DayAgenda date={chosen} agenda={agenda} zone={zone} onChoose={setPicked} />
       )}
-    </Page>
+    </ScreenPage>
   );
 }

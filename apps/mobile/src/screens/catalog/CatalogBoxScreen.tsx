@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecord, useRecords } from '../../api/records';
 import { Action } from '../../components/Action';
 import { GonePage } from '../../components/GonePage';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Part } from '../../components/Part';
 import { Txt } from '../../components/Txt';
 import { CorrectAction } from '../../features/catalog/CorrectAction';
@@ -27,7 +27,7 @@ export function CatalogBoxScreen({ route }: StaticScreenProps<{ id: string }>): 
   if (!box) return <GonePage title={t('title')} />;
 
   return (
-    <Page
+    <ScreenPage
       title={box.name}
       caption={box.waitlistOnly ? t('waitlistOnly') : undefined}
       actions={
@@ -55,6 +55,6 @@ export function CatalogBoxScreen({ route }: StaticScreenProps<{ id: string }>): 
           />
         </Part>
       ))}
-    </Page>
+    </ScreenPage>
   );
 }

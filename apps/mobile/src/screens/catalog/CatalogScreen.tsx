@@ -9,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { IconAction } from '../../components/Action';
 import { Blank } from '../../components/Blank';
 import { SearchBox } from '../../components/fields/SearchBox';
-import { ListRow } from '../../components/ListRow';
-import { Page } from '../../components/Page';
+import { EntryRow } from '../../components/EntryRow';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
 import { useCatalogBoxes } from '../../features/catalog/useCatalogBoxes';
@@ -30,18 +30,18 @@ export function CatalogScreen(): ReactElement {
   };
 
   return (
-    <Page
+    <ScreenPage
       title={t('title')}
       caption={t('boxes', { count: boxes.length })}
       actions={<IconAction icon={Plus} {...propose} />}
     >
       <Panel flush>
-        <ListRow
+        <EntryRow
           icon={Inbox}
           title={t('proposals.title')}
           onPress={() => navigation.navigate('Proposals')}
         />
-        <ListRow
+        <EntryRow
           icon={BookUp}
           title={t('propose.anEdition')}
           onPress={() => navigation.navigate('EditionOffer')}
@@ -51,7 +51,7 @@ export function CatalogScreen(): ReactElement {
       {found.length > 0 ? (
         <Panel flush>
           {found.slice(0, MOST_LISTED).map(({ id, name, waitlistOnly }) => (
-            <ListRow
+            <EntryRow
               key={id}
               title={name}
               detail={waitlistOnly ? t('waitlistOnly') : undefined}
@@ -77,6 +77,6 @@ export function CatalogScreen(): ReactElement {
       {found.length > MOST_LISTED && (
         <Txt ink="faint">{t('common:searchForMore', { count: found.length - MOST_LISTED })}</Txt>
       )}
-    </Page>
+    </ScreenPage>
   );
 }

@@ -8,7 +8,7 @@ import { useModerationQueue } from '../../api/moderation';
 import { IconAction } from '../../components/Action';
 import { Blank } from '../../components/Blank';
 import { LoadingRows } from '../../components/LoadingRows';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { useIsMaintainer } from '../../features/catalog/propose';
 import { QueueCard } from '../../features/moderation/QueueCard';
 
@@ -17,7 +17,7 @@ function Queue(): ReactElement {
   const { data, error, isPending, isFetching, refetch } = useModerationQueue();
   const reload = (): void => void refetch();
   return (
-    <Page
+    <ScreenPage
       title={t('moderation.title')}
       caption={data && t('moderation.waiting', { count: data.total })}
       actions={
@@ -50,7 +50,7 @@ function Queue(): ReactElement {
       {data?.items.map((item) => (
         <QueueCard key={item.id} item={item} />
       ))}
-    </Page>
+    </ScreenPage>
   );
 }
 
@@ -58,13 +58,13 @@ export function ModerationScreen(): ReactElement {
   const { t } = useTranslation('catalog');
   if (useIsMaintainer()) return <Queue />;
   return (
-    <Page title={t('moderation.title')}>
+    <ScreenPage title={t('moderation.title')}>
       <Blank
         icon={ShieldCheck}
         tone="neutral"
         title={t('moderation.notYoursTitle')}
         body={t('moderation.notYoursBody')}
       />
-    </Page>
+    </ScreenPage>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { saveChanges, useRecords } from '../../api/records';
 import { AskSheet } from '../../components/AskSheet';
 import { Blank } from '../../components/Blank';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { PageList } from '../../components/PageList';
 import { ProposalCard } from '../../features/catalog/ProposalCard';
 
@@ -22,7 +22,7 @@ export function ProposalsScreen(): ReactElement {
     void saveChanges([{ op: 'delete', kind: 'proposals', id }]);
   }
   return (
-    <Page fill title={t('proposals.title')}>
+    <ScreenPage fill title={t('proposals.title')}>
       <PageList
         data={proposals}
         keyExtractor={({ id }) => id}
@@ -43,6 +43,6 @@ export function ProposalsScreen(): ReactElement {
           onClose={() => setWithdrawing(undefined)}
         />
       )}
-    </Page>
+    </ScreenPage>
   );
 }

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../api/records';
 import { IconAction } from '../../components/Action';
 import { Blank } from '../../components/Blank';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { PageList } from '../../components/PageList';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
@@ -33,7 +33,7 @@ export function RevealsScreen(): ReactElement {
   );
 
   return (
-    <Page fill title={t('reveals.title')} actions={<IconAction icon={Plus} {...propose} />}>
+    <ScreenPage fill title={t('reveals.title')} actions={<IconAction icon={Plus} {...propose} />}>
       <PageList
         data={groups}
         keyExtractor={({ box }) => box.id}
@@ -55,6 +55,6 @@ export function RevealsScreen(): ReactElement {
           />
         }
       />
-    </Page>
+    </ScreenPage>
   );
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../api/records';
 import { IconAction } from '../../components/Action';
 import { Blank } from '../../components/Blank';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { PageList } from '../../components/PageList';
 import { SaleCard } from '../../features/sales/SaleCard';
 import { WatchNotice } from '../../features/sales/WatchNotice';
@@ -25,7 +25,7 @@ export function SalesScreen({
   const propose = { label: t('sales.propose'), onPress: () => navigation.navigate('SaleForm') };
 
   return (
-    <Page
+    <ScreenPage
       fill
       title={t('sales.title')}
       caption={t('sales.caption')}
@@ -45,6 +45,6 @@ export function SalesScreen({
           />
         }
       />
-    </Page>
+    </ScreenPage>
   );
 }

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../api/records';
 import { IconAction } from '../../components/Action';
 import { Blank } from '../../components/Blank';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { PageList } from '../../components/PageList';
 import { AdmissionSheet } from '../../features/waitlists/AdmissionSheet';
 import { WaitlistCard } from '../../features/waitlists/WaitlistCard';
@@ -20,7 +20,7 @@ export function WaitlistsScreen(): ReactElement {
   const entries = orderWaitlists(useRecords('waitlists'));
   const add = { label: t('waitlists.add'), onPress: () => navigation.navigate('WaitlistForm') };
   return (
-    <Page
+    <ScreenPage
       fill
       title={t('waitlists.title')}
       actions={entries.length > 0 && <IconAction kind="main" icon={Plus} {...add} />}
@@ -41,6 +41,6 @@ export function WaitlistsScreen(): ReactElement {
         }
       />
       {admitted && <AdmissionSheet entry={admitted} onClose={() => setAdmitted(undefined)} />}
-    </Page>
+    </ScreenPage>
   );
 }

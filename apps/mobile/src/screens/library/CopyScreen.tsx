@@ -8,9 +8,9 @@ import { saveChanges, useRecord } from '../../api/records';
 import { Action, IconAction } from '../../components/Action';
 import { TickBox } from '../../components/fields/TickBox';
 import { GonePage } from '../../components/GonePage';
-import { ListRow } from '../../components/ListRow';
+import { EntryRow } from '../../components/EntryRow';
 import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
 import { OfferEdition } from '../../features/catalog/OfferEdition';
@@ -35,7 +35,7 @@ export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
   const save = (fields: Partial<Fields<'copies'>>): void =>
     void saveChanges([{ op: 'put', kind: 'copies', id, fields }]);
   return (
-    <Page
+    <ScreenPage
       title={t('copy.title')}
       actions={
         <IconAction
@@ -64,7 +64,7 @@ export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
       <CopyFacts book={book} />
       <OtherCopies book={book} />
       <Panel flush>
-        <ListRow
+        <EntryRow
           icon={CopyPlus}
           title={t('copy.another')}
           onPress={() => navigation.navigate('CopyForm', { editionId: edition.id })}
@@ -72,6 +72,6 @@ export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
         <OfferEdition edition={edition} />
         <DeleteCopy book={book} />
       </Panel>
-    </Page>
+    </ScreenPage>
   );
 }

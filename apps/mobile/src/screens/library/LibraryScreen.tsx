@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../components/Blank';
 import { Column } from '../../components/Flex';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { AddActions } from '../../features/library/browse/AddActions';
 import { BookList } from '../../features/library/browse/BookList';
 import { SearchRow } from '../../features/library/browse/SearchRow';
@@ -30,18 +30,18 @@ export function LibraryScreen(): ReactElement {
 
   if (all.length === 0) {
     return (
-      <Page tab title={t('title')}>
+      <ScreenPage tab title={t('title')}>
         <Blank icon={LibraryBig} title={t('empty.title')} body={t('empty.body')} />
         <Column>
           <AddActions spelledOut />
         </Column>
-      </Page>
+      </ScreenPage>
     );
   }
 
   const total = t('books', { count: all.length });
   return (
-    <Page
+    <ScreenPage
       tab
       fill
       title={t('title')}
@@ -65,7 +65,7 @@ export function LibraryScreen(): ReactElement {
           onSelect={selection.start}
         />
       )}
-    </Page>
+    </ScreenPage>
   );
 }
 

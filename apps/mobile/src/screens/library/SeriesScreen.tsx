@@ -6,7 +6,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../api/records';
 import { Blank } from '../../components/Blank';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { PageList } from '../../components/PageList';
 import { Txt } from '../../components/Txt';
 import { showBooks } from '../../features/library/browse/browseState';
@@ -23,7 +23,7 @@ export function SeriesScreen(): ReactElement {
   const [editing, setEditing] = useState<Series>();
   const add = { label: t('form.add'), onPress: () => navigation.navigate('CopyForm') };
   return (
-    <Page fill title={t('series.title')}>
+    <ScreenPage fill title={t('series.title')}>
       <PageList
         data={progress}
         keyExtractor={({ series }) => series.id}
@@ -60,6 +60,6 @@ export function SeriesScreen(): ReactElement {
       {editing && (
         <NameSheet kind="series" record={editing} onClose={() => setEditing(undefined)} />
       )}
-    </Page>
+    </ScreenPage>
   );
 }

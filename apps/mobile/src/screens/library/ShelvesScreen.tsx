@@ -9,7 +9,7 @@ import { readRecords, saveChanges, useRecords } from '../../api/records';
 import { Action, IconAction } from '../../components/Action';
 import { AskSheet } from '../../components/AskSheet';
 import { Blank } from '../../components/Blank';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { PageList } from '../../components/PageList';
 import { Txt } from '../../components/Txt';
 import { showBooks } from '../../features/library/browse/browseState';
@@ -36,7 +36,7 @@ export function ShelvesScreen(): ReactElement {
   }
 
   return (
-    <Page
+    <ScreenPage
       fill
       title={t('shelves.title')}
       actions={shelves.length > 0 && <IconAction kind="main" icon={Plus} {...add} />}
@@ -83,6 +83,6 @@ export function ShelvesScreen(): ReactElement {
           onClose={close}
         />
       )}
-    </Page>
+    </ScreenPage>
   );
 }

@@ -2,7 +2,7 @@ import { COMPARED_BOXES, sortByName } from '@bookbox/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MultiChoiceBox } from '../../components/fields/ChoiceBox';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Txt } from '../../components/Txt';
 import { CompareTable } from '../../features/membership/CompareTable';
 import { TooFewBoxesPage } from '../../features/membership/TooFewBoxesPage';
@@ -27,7 +27,7 @@ export function CompareScreen(): ReactElement {
     if (ids.length <= most) setPicked(ids);
   };
   return (
-    <Page title={t('compare.title')}>
+    <ScreenPage title={t('compare.title')}>
       <MultiChoiceBox
         label={t('compare.boxes')}
         hint={t('compare.boxesHint', COMPARED_BOXES)}
@@ -44,6 +44,6 @@ export function CompareScreen(): ReactElement {
           </Txt>
         </>
       )}
-    </Page>
+    </ScreenPage>
   );
 }

@@ -4,8 +4,8 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../api/records';
-import { ListRow } from '../../components/ListRow';
-import { Page } from '../../components/Page';
+import { EntryRow } from '../../components/EntryRow';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
 import { Txt } from '../../components/Txt';
@@ -25,7 +25,7 @@ export function MembershipScreen(): ReactElement {
   const open = (screen: 'Review' | 'Compare'): (() => void) | undefined =>
     isMember ? () => navigation.navigate(screen, undefined, { pop: true }) : undefined;
   return (
-    <Page title={t('title')}>
+    <ScreenPage title={t('title')}>
       <Panel tone={isMember ? 'accent' : undefined}>
         <Txt type="heading">{standing}</Txt>
         <Txt type="small" ink="faint">
@@ -34,13 +34,13 @@ export function MembershipScreen(): ReactElement {
       </Panel>
       <Part title={t('adds')}>
         <Panel flush>
-          <ListRow
+          <EntryRow
             icon={Star}
             title={t('review.title')}
             detail={t('review.pitch')}
             onPress={open('Review')}
           />
-          <ListRow
+          <EntryRow
             icon={Columns3}
             title={t('compare.title')}
             detail={t('compare.pitch')}
@@ -49,6 +49,6 @@ export function MembershipScreen(): ReactElement {
         </Panel>
       </Part>
       <PlanActions isMember={isMember} />
-    </Page>
+    </ScreenPage>
   );
 }

@@ -3,7 +3,7 @@ import { MEASURES } from '@bookbox/schemas';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordMap, useRecords } from '../../api/records';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { PageList } from '../../components/PageList';
 import { MeasurePicker } from '../../features/membership/MeasurePicker';
 import { ReviewCard } from '../../features/membership/ReviewCard';
@@ -27,7 +27,7 @@ export function ReviewScreen(): ReactElement {
   if (boxes.length === 0) return <TooFewBoxesPage feature="review" />;
 
   return (
-    <Page fill title={t('review.title')}>
+    <ScreenPage fill title={t('review.title')}>
       <PageList
         data={picked ? boxes : []}
         extraData={measures}
@@ -35,6 +35,6 @@ export function ReviewScreen(): ReactElement {
         ListHeaderComponent={<MeasurePicker measures={measures} />}
         renderItem={({ item }) => <ReviewCard subscription={item} measures={measures} />}
       />
-    </Page>
+    </ScreenPage>
   );
 }

@@ -9,7 +9,7 @@ import { useRecord } from '../../api/records';
 import { Column } from '../../components/Flex';
 import { GonePage } from '../../components/GonePage';
 import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Txt } from '../../components/Txt';
 import { CaptureActions } from '../../features/photos/capture/CaptureActions';
 import { CropEditor } from '../../features/photos/capture/CropEditor';
@@ -44,7 +44,7 @@ function Capture({ copyId, face: asked }: Params): ReactElement {
   }
 
   return (
-    <Page
+    <ScreenPage
       fill
       title={t(`faces.${face}`)}
       caption={t('capture.caption', { at: FACES.indexOf(face) + 1, total: FACES.length })}
@@ -80,7 +80,7 @@ function Capture({ copyId, face: asked }: Params): ReactElement {
           {shot && <CropEditor shot={shot} onChange={state.reframe} />}
         </View>
       </Column>
-    </Page>
+    </ScreenPage>
   );
 }
 

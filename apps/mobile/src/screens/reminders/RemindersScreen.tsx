@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
 import { Txt } from '../../components/Txt';
@@ -15,7 +15,10 @@ export function RemindersScreen(): ReactElement {
   const obstacle = useObstacle();
   const permission = useReminderStatus((status) => status.permission);
   return (
-    <Page title={t('title')} caption={permission && t(permission === 'granted' ? 'on' : 'off')}>
+    <ScreenPage
+      title={t('title')}
+      caption={permission && t(permission === 'granted' ? 'on' : 'off')}
+    >
       {obstacle && <AccessNotice obstacle={obstacle} />}
       <Part title={t('when.title')}>
         <ReminderTiming />
@@ -31,6 +34,6 @@ export function RemindersScreen(): ReactElement {
       <Part title={t('scheduled.title')}>
         <ScheduledList />
       </Part>
-    </Page>
+    </ScreenPage>
   );
 }

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Action, IconAction } from '../../components/Action';
 import { Blank } from '../../components/Blank';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { PageList } from '../../components/PageList';
 import { BatchRow } from '../../features/scan/BatchRow';
 import { removeFromBatch, saveBatch, useBatchEntries } from '../../features/scan/batchStore';
@@ -35,14 +35,14 @@ export function ScanBatchScreen(): ReactElement {
       onPress: () => navigation.navigate('Scan', undefined, { pop: true }),
     };
     return (
-      <Page title={t('batch.title')}>
+      <ScreenPage title={t('batch.title')}>
         <Blank
           icon={ScanBarcode}
           title={t('batch.empty')}
           body={t('batch.emptyBody')}
           action={action}
         />
-      </Page>
+      </ScreenPage>
     );
   }
   const discard = (): void =>
@@ -51,7 +51,7 @@ export function ScanBatchScreen(): ReactElement {
       t('batch.discarded'),
     );
   return (
-    <Page
+    <ScreenPage
       fill
       title={t('batch.title')}
       caption={t('batch.caption', { scanned: entries.length, saved: count })}
@@ -72,6 +72,6 @@ export function ScanBatchScreen(): ReactElement {
         renderItem={({ item }) => <BatchRow entry={item} onEdit={setEditing} />}
       />
       {edited && <EntrySheet entry={edited} onClose={() => setEditing(null)} />}
-    </Page>
+    </ScreenPage>
   );
 }

@@ -6,7 +6,7 @@ import { Action } from '../../components/Action';
 import { FilterChip } from '../../components/FilterChip';
 import { Column, Inline } from '../../components/Flex';
 import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { useScanBatch } from '../../features/scan/batchStore';
 import { LatestScans } from '../../features/scan/LatestScans';
 import { ScanFinder } from '../../features/scan/ScanFinder';
@@ -39,7 +39,7 @@ export function ScanScreen(): ReactElement {
     </Inline>
   );
   return (
-    <Page title={t('title')} footer={footer}>
+    <ScreenPage title={t('title')} footer={footer}>
       <Column>
         <Inline wrap role="radiogroup" aria-label={t('modes.label')}>
           {(['one', 'many'] as const).map((each) => (
@@ -69,6 +69,6 @@ export function ScanScreen(): ReactElement {
           onClose={() => setTyping(false)}
         />
       )}
-    </Page>
+    </ScreenPage>
   );
 }

@@ -5,7 +5,7 @@ import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../api/records';
 import { Blank } from '../../components/Blank';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { useBooks } from '../../features/library/useBooks';
 import { Bookshelf } from '../../features/shelf/Bookshelf';
 import { ShelfChoice } from '../../features/shelf/ShelfChoice';
@@ -22,7 +22,7 @@ export function ShelfViewScreen({ route }: Props): ReactElement {
   const row = useMemo(() => isOpen && shelfRow(books, shelfId), [books, isOpen, shelfId]);
 
   return (
-    <Page title={t('title')} caption={row ? t('library:books', { count: row.length }) : ' '}>
+    <ScreenPage title={t('title')} caption={row ? t('library:books', { count: row.length }) : ' '}>
       <ShelfChoice
         shelfId={shelfId}
         onChange={(id) => navigation.navigate('ShelfView', { shelfId: id })}
@@ -39,6 +39,6 @@ export function ShelfViewScreen({ route }: Props): ReactElement {
           }}
         />
       )}
-    </Page>
+    </ScreenPage>
   );
 }

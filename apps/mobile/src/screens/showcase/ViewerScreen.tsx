@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../api/records';
 import { Blank } from '../../components/Blank';
 import { GonePage } from '../../components/GonePage';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { titleLabel } from '../../features/library/bookLabels';
 import { useShownPhotos } from '../../features/photos/useCopyPhotos';
 import { BookViewer } from '../../features/viewer/BookViewer';
@@ -21,7 +21,7 @@ export function ViewerScreen({ route }: StaticScreenProps<{ copyId: string }>): 
 
   const hasPhotos = Object.keys(photos.faces).length > 0;
   return (
-    <Page fill={hasPhotos} title={titleLabel(edition, libraryText)} caption={t('title')}>
+    <ScreenPage fill={hasPhotos} title={titleLabel(edition, libraryText)} caption={t('title')}>
       {hasPhotos ? (
         <BookViewer {...photos} />
       ) : (
@@ -35,6 +35,6 @@ export function ViewerScreen({ route }: StaticScreenProps<{ copyId: string }>): 
           }}
         />
       )}
-    </Page>
+    </ScreenPage>
   );
 }

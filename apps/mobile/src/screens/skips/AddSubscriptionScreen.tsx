@@ -7,8 +7,8 @@ import { StyleSheet } from 'react-native';
 import { useRecordMap, useRecords } from '../../api/records';
 import { SearchBox } from '../../components/fields/SearchBox';
 import { Column } from '../../components/Flex';
-import { ListRow } from '../../components/ListRow';
-import { Page } from '../../components/Page';
+import { EntryRow } from '../../components/EntryRow';
+import { ScreenPage } from '../../components/ScreenPage';
 import { PageList } from '../../components/PageList';
 import { Panel } from '../../components/Panel';
 import { Tag } from '../../components/Tag';
@@ -27,11 +27,11 @@ export function AddSubscriptionScreen({
   const found = matchingPlans(choices, search);
   const name = found.length === 0 ? search.trim() : '';
   return (
-    <Page fill title={t('pick.title')}>
+    <ScreenPage fill title={t('pick.title')}>
       <Column style={styles.top}>
         <SearchBox label={t('pick.search')} value={search} onChange={setSearch} />
         <Panel flush tone="accent">
-          <ListRow
+          <EntryRow
             icon={Plus}
             ink="accent"
             title={name ? t('pick.ownNamed', { name }) : t('pick.own')}
@@ -45,7 +45,7 @@ export function AddSubscriptionScreen({
         keyExtractor={({ plan }) => plan.id}
         renderItem={({ item: { plan, title, detail } }) => (
           <Panel flush>
-            <ListRow
+            <EntryRow
               title={title}
               detail={detail}
               trailing={added.has(plan.id) ? <Tag label={t('pick.added')} /> : undefined}
@@ -54,7 +54,7 @@ export function AddSubscriptionScreen({
           </Panel>
         )}
       />
-    </Page>
+    </ScreenPage>
   );
 }
 

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconAction } from '../../components/Action';
 import { Blank } from '../../components/Blank';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { PageList } from '../../components/PageList';
 import { BoxCard } from '../../features/dashboard/BoxCard';
 import { DashboardTop } from '../../features/dashboard/DashboardTop';
@@ -28,7 +28,7 @@ export function DashboardScreen(): ReactElement {
     t('dashboard.toAnswer', { count: countToAnswer(boxes, now) }),
   ];
   return (
-    <Page
+    <ScreenPage
       tab
       fill
       title={t('common:tabs.Dashboard')}
@@ -53,6 +53,6 @@ export function DashboardScreen(): ReactElement {
           />
         }
       />
-    </Page>
+    </ScreenPage>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FilterChip } from '../../components/FilterChip';
 import { Inline } from '../../components/Flex';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { PageList } from '../../components/PageList';
 import { Txt } from '../../components/Txt';
 import { DecisionCard } from '../../features/decisions/DecisionCard';
@@ -69,7 +69,12 @@ export function DecisionsScreen(): ReactElement {
     board.closingToday > 0 && t('decisions.today', { count: board.closingToday }),
   ];
   return (
-    <Page tab fill title={t('common:tabs.Decisions')} caption={caption.filter(Boolean).join(' · ')}>
+    <ScreenPage
+      tab
+      fill
+      title={t('common:tabs.Decisions')}
+      caption={caption.filter(Boolean).join(' · ')}
+    >
       {board.open + missed > 0 && (
         <Inline wrap style={styles.filters}>
           {chip('undecided', t('decisions.undecidedOnly'), board.undecided + missed)}
@@ -84,7 +89,7 @@ export function DecisionsScreen(): ReactElement {
         ListEmptyComponent={<NothingToDecide boxes={boxes} />}
       />
       {opened && <CycleSheet cycle={opened} onClose={() => setOpened(undefined)} />}
-    </Page>
+    </ScreenPage>
   );
 }
 

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank } from '../../components/Blank';
 import { GonePage } from '../../components/GonePage';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { useBox } from '../../features/skips/useBoxes';
 import { CatchUp } from '../../features/subscription/CatchUp';
 import { useClock } from '../../state/clock';
@@ -18,8 +18,8 @@ export function PastBoxesScreen({ route }: StaticScreenProps<{ id: string }>): R
   const past = pastCycles(box, clock);
   if (past.length > 0) return <CatchUp box={box} past={past} />;
   return (
-    <Page title={t('past.title')} caption={box.subscription.name}>
+    <ScreenPage title={t('past.title')} caption={box.subscription.name}>
       <Blank icon={CalendarCheck} title={t('past.none')} body={t('past.noneBody')} />
-    </Page>
+    </ScreenPage>
   );
 }

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconAction } from '../../components/Action';
 import { GonePage } from '../../components/GonePage';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { Part } from '../../components/Part';
 import { PolicySummary } from '../../features/policy/PolicySummary';
 import { CycleSheet, type CycleKey } from '../../features/skips/CycleSheet';
@@ -35,7 +35,7 @@ export function SubscriptionScreen({ route }: StaticScreenProps<{ id: string }>)
     day: ordinalLabel(subscription.billingDay),
   });
   return (
-    <Page
+    <ScreenPage
       title={subscription.name}
       caption={caption}
       actions={
@@ -62,6 +62,6 @@ export function SubscriptionScreen({ route }: StaticScreenProps<{ id: string }>)
       {toDecide && <ReminderOffsets subscription={subscription} />}
       <ManageList box={box} />
       {opened && <CycleSheet cycle={opened} onClose={() => setOpened(undefined)} />}
-    </Page>
+    </ScreenPage>
   );
 }

@@ -10,7 +10,7 @@ import { IconAction } from '../../components/Action';
 import { Blank } from '../../components/Blank';
 import { FilterChip } from '../../components/FilterChip';
 import { Inline } from '../../components/Flex';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { PageList } from '../../components/PageList';
 import { PreorderCard } from '../../features/preorders/PreorderCard';
 import { useOwnedEditions, usePreorders } from '../../features/preorders/usePreorders';
@@ -37,7 +37,7 @@ export function PreordersScreen(): ReactElement {
   };
   const isEmpty = lists[shown].length === 0;
   return (
-    <Page
+    <ScreenPage
       fill
       title={t('title')}
       actions={!isEmpty && <IconAction kind="main" icon={Plus} {...add} />}
@@ -69,7 +69,7 @@ export function PreordersScreen(): ReactElement {
           />
         }
       />
-    </Page>
+    </ScreenPage>
   );
 }
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSettings } from '../../api/records';
 import { Action } from '../../components/Action';
 import { Blank } from '../../components/Blank';
-import { Page } from '../../components/Page';
+import { ScreenPage } from '../../components/ScreenPage';
 import { usePreorders } from '../../features/preorders/usePreorders';
 import { useBoxes } from '../../features/skips/useBoxes';
 import { SpendingReport } from '../../features/spending/SpendingReport';
@@ -18,7 +18,7 @@ export function SpendingScreen(): ReactElement {
   const [boxes, preorders] = [useBoxes(), usePreorders()];
   const ledger = useMemo(() => buildLedger(boxes, preorders), [boxes, preorders]);
   return (
-    <Page
+    <ScreenPage
       tab
       title={t('title')}
       caption={currency ? t('caption', { currency }) : undefined}
@@ -37,6 +37,6 @@ export function SpendingScreen(): ReactElement {
           }}
         />
       )}
-    </Page>
+    </ScreenPage>
   );
 }

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveChanges } from '../../../api/records';
 import { AskSheet } from '../../../components/AskSheet';
-import { ListRow } from '../../../components/ListRow';
+import { EntryRow } from '../../../components/EntryRow';
 import { showToast } from '../../../state/toasts';
 import { titleLabel } from '../bookLabels';
 import { readLibrary } from '../libraryRecords';
@@ -24,7 +24,7 @@ export function DeleteCopy({ book }: { book: Book }): ReactElement {
 
   return (
     <>
-      <ListRow
+      <EntryRow
         icon={Trash}
         ink="danger"
         title={t('copy.delete')}

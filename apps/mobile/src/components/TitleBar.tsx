@@ -8,7 +8,7 @@ import { IconAction } from './Action';
 import { Column, Inline } from './Flex';
 import { Txt } from './Txt';
 
-export interface PageHeaderProps {
+export interface TitleBarProps {
   title: string;
   /** Figures under the title: "3 open · 1 closes today". */
   caption?: string;
@@ -23,7 +23,7 @@ function BackAction(): ReactElement {
   return <IconAction icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />;
 }
 
-export function PageHeader({ title, caption, tab, actions }: PageHeaderProps): ReactElement {
+export function TitleBar({ title, caption, tab, actions }: TitleBarProps): ReactElement {
   return (
     <Inline gap="md" style={styles.header}>
       {!tab && <BackAction />}

@@ -10,13 +10,13 @@ import {
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../theme/palette';
-import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { TitleBar, type TitleBarProps } from './TitleBar';
 import { ToastStack } from './ToastStack';
 
 /** What every page shows under its header, such as the offline banner. */
 export const PageBanner = createContext<ReactNode>(null);
 
-interface Props extends PageHeaderProps, PropsWithChildren {
+interface Props extends TitleBarProps, PropsWithChildren {
   /** For children that fill the page and scroll by themselves, as `PageList` does. */
   fill?: boolean;
   /** Stays in view under the content and above the keyboard. */
@@ -28,7 +28,7 @@ function AfterOpening({ children }: PropsWithChildren): ReactNode {
   return useDeferredValue(true, false) ? children : null;
 }
 
-export function Page({ fill, footer, children, ...header }: Props): ReactElement {
+export function ScreenPage({ fill, footer, children, ...header }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom, right, left } = useSafeAreaInsets();
   // On a tab, the tab bar or the rail has taken the bottom and left insets.
@@ -36,7 +36,7 @@ export function Page({ fill, footer, children, ...header }: Props): ReactElement
   return (
     <View role="main" style={[styles.ground, { paddingTop: top, paddingRight: right }, edges]}>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <PageHeader {...header} />
+        <TitleBar {...header} />
         {useContext(PageBanner)}
         <View style={styles.fill}>
           <AfterOpening>

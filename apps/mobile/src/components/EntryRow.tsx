@@ -18,7 +18,7 @@ interface Props extends Omit<TouchProps, 'children' | 'style'> {
   trailing?: ReactNode;
 }
 
-export function ListRow({
+export function EntryRow({
   title,
   detail,
   icon,
