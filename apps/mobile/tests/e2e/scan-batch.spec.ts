@@ -23,7 +23,6 @@ test('a shelf is scanned hands-free, survives a restart and is saved once', asyn
   await expect(page.getByRole('button', { name: 'Review 4 books' })).toBeVisible({
     timeout: 45_000,
   });
-  //S batch-live
   await expect(page.getByText('Already in the batch')).toBeVisible();
 
   await page.reload();
@@ -34,18 +33,15 @@ test('a shelf is scanned hands-free, survives a restart and is saved once', asyn
   await press(/^Set for all/);
   await page.getByRole('checkbox', { name: 'Sprayed edges' }).click();
   await page.getByRole('checkbox', { name: 'Top shelf' }).click();
-  //S for-all
   await press('Done');
 
   await press(/The Glass Orchard Ines Varga/);
   await page.getByRole('checkbox', { name: 'Numbered' }).click();
   await page.getByRole('textbox', { name: 'Number' }).fill('7/250');
-  //S each
   await press('Done');
-  //S review
   await press('Save 3 books');
+  await expect(page).toHaveURL(/\/library$/);
   await expect(page.getByText('3 books saved')).toBeVisible();
-  //S saved
 
   const copiesOf = (isbn: string) =>
     stored('copies').filter(({ editionId }) =>

@@ -14,7 +14,6 @@ test('a catalog book fills in the form, and another edition gets a softer note',
   await seed(book('box', { title: 'The glass orchard', author: 'Ines Varga' }, { signed: true }));
   await page.goto('/app/scan');
   await expect(page.getByText('You have another edition')).toBeVisible();
-  //S other-edition
   await page.getByRole('button', { name: 'Add this book' }).click();
   await expect(page.getByLabel('Title', { exact: true })).toHaveValue('The Glass Orchard');
   await expect(page.getByLabel('Author')).toHaveValue('Ines Varga');
@@ -23,7 +22,6 @@ test('a catalog book fills in the form, and another edition gets a softer note',
 test('an unknown ISBN is kept for manual entry, and the camera is released', async ({ page }) => {
   await page.goto('/app/scan');
   await expect(page.getByText('Not in the catalog')).toBeVisible();
-  //S unknown
   const track = await page
     .locator('video')
     .evaluateHandle((video) => video.srcObject.getTracks()[0]);
@@ -45,7 +43,6 @@ test('offline, a scan warns of a copy owned', async ({ page, context, seed }) =>
   await context.setOffline(true);
   await page.getByRole('button', { name: 'Scan', exact: true }).click();
   await expect(page.getByText('You already own this book')).toBeVisible();
-  //S owned
 });
 
 test('offline, a scan is saved and its title follows', async ({
@@ -61,7 +58,6 @@ test('offline, a scan is saved and its title follows', async ({
   await context.setOffline(true);
   await scan.click();
   await expect(page.getByText('Title to follow')).toBeVisible();
-  //S offline
   await page.getByRole('button', { name: 'Save now' }).click();
   await expect(page.getByText('Saved to your library')).toBeVisible();
 
