@@ -1,6 +1,6 @@
 import { corners, space } from '@bookbox/design';
 import { countToAnswer } from '@bookbox/rules';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Glyph } from '../components/Glyph';
@@ -58,7 +58,9 @@ export const TabButton = memo(function TabButton({
 });
 
 export const DecisionsTabButton = memo(function DecisionsTabButton(props: Props): ReactElement {
-  return <TabButton {...props} count={countToAnswer(useBoxes(), useClock().now)} />;
+  return (
+    <TabButton {...props} count={countToAnswer(useDeferredValue(useBoxes()), useClock().now)} />
+  );
 });
 
 const useStyles = themed((palette) =>

@@ -5,9 +5,16 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
 
+/** The number at these places. It cuts no text, since every cycle's dates pass through here. */
+function digits(text: string, from: number, to: number): number {
+  let value = 0;
+  for (let at = from; at < to; at += 1) value = value * 10 + text.charCodeAt(at) - 48;
+  return value;
+}
+
 /** Months since the year 0, for a month or a date. */
 export function monthIndex(month: string): number {
-  return Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1;
+  return digits(month, 0, 4) * 12 + digits(month, 5, 7) - 1;
 }
 
 export function monthAt(index: number): string {
@@ -23,7 +30,7 @@ export function monthOf(date: string): string {
 }
 
 export function dayOf(date: string): number {
-  return Number(date.slice(8, 10));
+  return digits(date, 8, 10);
 }
 
 export function dateIn(month: string, day: number): string {
@@ -32,7 +39,7 @@ export function dateIn(month: string, day: number): string {
 
 /** The date's midnight as if it were in UTC. */
 export function utcMidnight(date: string): number {
-  return Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, dayOf(date));
+  return Date.UTC(digits(date, 0, 4), digits(date, 5, 7) - 1, dayOf(date));
 }
 
 export function utcDate(instant: number): string {

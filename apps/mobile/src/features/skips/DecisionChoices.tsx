@@ -1,7 +1,9 @@
 import type { BoxCycle, SkipVerdict } from '@bookbox/rules';
+import { cycleId } from '@bookbox/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRecord } from '../../api/records';
 import { Inline } from '../../components/Flex';
 import { monthLabel } from '../../locales/dates';
 import { decide } from './actions';
@@ -14,7 +16,9 @@ export function DecisionChoices({
 }: BoxCycle & { verdict: SkipVerdict }): ReactElement {
   const { t } = useTranslation('skips');
   const navigation = useNavigation();
-  const { subscriptionId: id, month, decision } = item.cycle;
+  const { subscriptionId: id, month } = item.cycle;
+  // Read from the record, which is a frame or two ahead of the list around it.
+  const decision = useRecord('cycles', cycleId(id, month))?.decision ?? 'undecided';
   return (
     <Inline
       wrap

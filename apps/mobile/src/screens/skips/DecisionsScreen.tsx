@@ -1,6 +1,6 @@
 import { space } from '@bookbox/design';
-import { decisionBoard } from '@bookbox/rules';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { decisionBoard, type BoxState } from '@bookbox/rules';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FilterChip } from '../../components/FilterChip';
@@ -24,9 +24,12 @@ import { useClock } from '../../state/clock';
 const keyOf = (row: DecisionRow): string => row.key;
 const typeOf = (row: DecisionRow): string => row.type;
 
-export function DecisionsScreen(): ReactElement {
+const DecisionsPage = memo(function DecisionsPage({
+  boxes,
+}: {
+  boxes: readonly BoxState[];
+}): ReactElement {
   const { t } = useTranslation(['skips', 'common']);
-  const boxes = useBoxes();
   const clock = useClock();
   const [chosen, setFilter] = useState<DecisionFilter>('all');
   const [opened, setOpened] = useState<CycleKey>();
@@ -91,6 +94,11 @@ export function DecisionsScreen(): ReactElement {
       {opened && <CycleSheet cycle={opened} onClose={() => setOpened(undefined)} />}
     </ScreenPage>
   );
+});
+
+/** A tapped choice is painted first, by itself. The totals and counters follow. */
+export function DecisionsScreen(): ReactElement {
+  return <DecisionsPage boxes={useDeferredValue(useBoxes())} />;
 }
 
 const styles = StyleSheet.create({
