@@ -6,6 +6,7 @@ import { Txt } from '../../components/Txt';
 import { BadgeRow } from './badges/BadgeRow';
 import { titleLabel } from './bookLabels';
 import { CopyCover } from './CopyCover';
+import { BookHeading } from './BookHeading';
 
 /** A copy in a list: cover, title, author, box and badges. */
 export function BookLine({ book, note }: { book: Book; note?: string }): ReactElement {
@@ -17,14 +18,7 @@ export function BookLine({ book, note }: { book: Book; note?: string }): ReactEl
       <CopyCover book={book} width={48} />
       <Column gap="xs" grow>
         <Column gap="none">
-          <Txt type="strong" numberOfLines={2}>
-            {titleLabel(edition, t)}
-          </Txt>
-          {byline ? (
-            <Txt type="small" ink="faint" numberOfLines={1}>
-              {byline}
-            </Txt>
-          ) : null}
+          <BookHeading title={titleLabel(edition, t)} byline={byline} />
           {note ? <Txt type="caption">{note}</Txt> : null}
         </Column>
         <BadgeRow badges={copy} />

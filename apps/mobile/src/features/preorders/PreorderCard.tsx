@@ -14,6 +14,7 @@ import { Touch } from '../../components/Touch';
 import { Txt } from '../../components/Txt';
 import { dateLabel } from '../../locales/dates';
 import { BookCover } from '../library/BookCover';
+import { BookHeading } from '../library/BookHeading';
 
 const TONES: Record<PreorderStatus, Tone> = {
   wishlist: 'neutral',
@@ -42,14 +43,7 @@ export const PreorderCard = memo(function PreorderCard({
       <Touch style={styles.body} onPress={() => navigation.navigate('PreorderForm', { id })}>
         <BookCover title={edition.title} width={48} />
         <Column gap="xs" grow>
-          <Txt type="strong" numberOfLines={2}>
-            {edition.title}
-          </Txt>
-          {byline ? (
-            <Txt type="small" ink="faint" numberOfLines={1}>
-              {byline}
-            </Txt>
-          ) : null}
+          <BookHeading title={edition.title} byline={byline} />
           {when ? <Txt type="caption">{when}</Txt> : null}
           <Inline wrap>
             {cost && <Txt type="figure">{formatMoney(cost.price, cost.currency)}</Txt>}

@@ -5,6 +5,7 @@ import { Column, Inline } from '../../components/Flex';
 import { Txt } from '../../components/Txt';
 import { BadgeRow } from '../library/badges/BadgeRow';
 import { BookCover } from '../library/BookCover';
+import { BookHeading } from '../library/BookHeading';
 
 interface Props extends PropsWithChildren {
   entry: BatchEntry;
@@ -26,14 +27,11 @@ export function ScannedLine({
       <BookCover title={details.title || '?'} width={48} />
       <Column gap="xs" grow>
         <Column gap="none">
-          <Txt type="strong" ink={details.title ? 'plain' : 'faint'} numberOfLines={2}>
-            {details.title || t(`result.${missing}`)}
-          </Txt>
-          {byline ? (
-            <Txt type="small" ink="faint" numberOfLines={1}>
-              {byline}
-            </Txt>
-          ) : null}
+          <BookHeading
+            title={details.title || t(`result.${missing}`)}
+            byline={byline}
+            ink={details.title ? 'plain' : 'faint'}
+          />
           <Txt type="caption">{t('result.isbn', { isbn: scanned.isbn })}</Txt>
         </Column>
         {isSaved && <BadgeRow badges={details} />}

@@ -1,22 +1,19 @@
-import { buildLedger } from '@bookbox/rules';
 import { useNavigation } from '@react-navigation/native';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '../../api/records';
 import { Action } from '../../components/Action';
 import { Blank } from '../../components/Blank';
 import { ScreenPage } from '../../components/ScreenPage';
-import { usePreorders } from '../../features/preorders/usePreorders';
-import { useBoxes } from '../../features/skips/useBoxes';
 import { SpendingReport } from '../../features/spending/SpendingReport';
+import { useLedger } from '../../features/spending/useLedger';
 
 export function SpendingScreen(): ReactElement {
   const { t } = useTranslation('spending');
   const navigation = useNavigation();
   const { currency } = useSettings();
-  const [boxes, preorders] = [useBoxes(), usePreorders()];
-  const ledger = useMemo(() => buildLedger(boxes, preorders), [boxes, preorders]);
+  const ledger = useLedger();
   return (
     <ScreenPage
       tab
