@@ -1,9 +1,8 @@
-import { focusManager, onlineManager, QueryObserver } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { watchNetwork } from '../platform/network';
 import { isUnreachable } from './engine/failures';
-import { queryClient } from './queryClient';
 import { currentReplica, useMirrorState, useSyncerState } from './replica';
 
 const POLL_MS = 60_000;
@@ -37,21 +36,19 @@ export function useSyncStatus(): SyncStatus {
 
 /** Syncs now, on foreground, on reconnecting and once a minute, until stopped. */
 export function scheduleSync(server: string): () => void {
-  const schedule = new QueryObserver(queryClient, {
-    queryKey: ['sync'],
-    queryFn: syncNow,
-    refetchInterval: POLL_MS,
-    refetchOnWindowFocus: 'always',
-    refetchOnReconnect: 'always',
-    meta: { unsaved: true },
-  });
+  // Not a query: that would ignore a return to the app while an older answer is on its way.
+  const syncIf = (isDue: boolean): void => void (isDue && syncNow());
+  const poll = setInterval(() => syncIf(focusManager.isFocused()), POLL_MS);
   const foreground = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );
   const stops = [
-    schedule.subscribe(() => {}),
+    focusManager.subscribe(syncIf),
+    onlineManager.subscribe(syncIf),
     watchNetwork(server, (online) => onlineManager.setOnline(online)),
     () => foreground.remove(),
+    () => clearInterval(poll),
   ];
+  void syncNow();
   return () => stops.forEach((stop) => stop());
 }

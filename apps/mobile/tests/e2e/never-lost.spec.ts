@@ -7,6 +7,7 @@ import { signInByForm } from './support/steps';
 // The queue treats every kind alike; shelves have the shortest form.
 const BANNER = 'Offline — changes will sync';
 const fantasy: Change = { op: 'put', kind: 'shelves', id: 'fantasy', fields: { name: 'Fantasy' } };
+const horror: Change = { ...fantasy, id: 'horror', fields: { name: 'Horror' } };
 const names = (shelves: { name: string }[]) => shelves.map(({ name }) => name).sort();
 const shelf = (page: Page, name: string) =>
   page.getByRole('button', { name: `Edit ${name}`, exact: true });
@@ -138,12 +139,33 @@ test('a record deleted elsewhere stays deleted', async ({ page, context, seed, s
 
 test('coming back to the app fetches only what changed', async ({ page, seed }) => {
   await open(page);
-  await seed([{ ...fantasy, id: 'horror', fields: { name: 'Horror' } } as Change]);
+  await seed([horror]);
   const pull = page.waitForResponse(/sync\/changes/);
   await returnToApp(page);
   expect((await (await pull).json()).records).toEqual({
     shelves: [expect.objectContaining({ id: 'horror' })],
   });
+  await expect(shelf(page, 'Horror')).toBeVisible();
+});
+
+test('coming back during a sync fetches what that sync was too early for', async ({
+  page,
+  seed,
+}) => {
+  await open(page);
+  const answered = Promise.withResolvers<void>();
+  const delivered = Promise.withResolvers<void>();
+  await page.route(/sync\/changes/, async (route) => {
+    const response = await route.fetch();
+    answered.resolve();
+    await delivered.promise;
+    await route.fulfill({ response });
+  });
+  await returnToApp(page);
+  await answered.promise;
+  await seed([horror]);
+  await returnToApp(page);
+  delivered.resolve();
   await expect(shelf(page, 'Horror')).toBeVisible();
 });
 

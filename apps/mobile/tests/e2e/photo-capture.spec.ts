@@ -196,3 +196,25 @@ test('a refused upload keeps the photo, says why and can be tried again', async 
   await button(page, 'Try again').click();
   await expect.poll(() => stored('photos')[0]?.storageKey).toBeTruthy();
 });
+
+test('Try again holds while another photo is being sent', async ({ page, stored }) => {
+  const film = await attachCamera(page);
+  const released = Promise.withResolvers<void>();
+  let uploads = 0;
+  await page.route('**/photos', async (route) => {
+    if (++uploads === 1) return route.fulfill({ status: 413 });
+    await released.promise;
+    await route.continue();
+  });
+  await page.goto('/app/copies/copy');
+  await button(page, 'Photograph this copy').click();
+  await film(await onTable(redOverBlue));
+  await takeAndSave(page);
+  await expect.poll(() => uploads).toBe(1);
+  await takeAndSave(page);
+  await expect.poll(() => uploads).toBe(2);
+  await button(page, 'Back').click();
+  await button(page, 'Try again').click();
+  released.resolve();
+  await expect.poll(() => stored('photos').filter((photo) => photo.storageKey)).toHaveLength(2);
+});

@@ -34,9 +34,11 @@ async function upload(files: PhotoFiles, photo: Photo, signal: AbortSignal): Pro
 /** The records without a storageKey are the queue, so it outlasts a restart by itself. */
 async function uploadWaiting(signal: AbortSignal): Promise<boolean> {
   const files = accountFiles();
-  const tried = new Set(Object.keys(useUploadRefusals.getState()));
-  const next = () =>
-    readRecords('photos').find(({ id, storageKey }) => !storageKey && !tried.has(id));
+  const tried = new Set<string>();
+  // Refusals are read anew each time, so that Try again holds while another photo is being sent.
+  const isWaiting = ({ id, storageKey }: Photo) =>
+    !storageKey && !tried.has(id) && !(id in useUploadRefusals.getState());
+  const next = () => readRecords('photos').find(isWaiting);
   let isDone = true;
   for (let photo = next(); photo && !signal.aborted; photo = next()) {
     tried.add(photo.id);
@@ -44,8 +46,10 @@ async function uploadWaiting(signal: AbortSignal): Promise<boolean> {
       await upload(files, photo, signal);
     } catch (error) {
       if (isUnreachable(error)) return false;
-      if (isFinalRefusal(error)) useUploadRefusals.setState({ [photo.id]: errorMessage(error) });
-      else isDone = false;
+      if (isFinalRefusal(error)) {
+        tried.delete(photo.id);
+        useUploadRefusals.setState({ [photo.id]: errorMessage(error) });
+      } else isDone = false;
     }
   }
   return isDone;
