@@ -30,7 +30,8 @@ export function Touch({ role = 'button', style, disabled, ...rest }: TouchProps)
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  // A click on selectable text leaves a caret, which a browser then seeks through every hidden screen.
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, userSelect: 'none' },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });
