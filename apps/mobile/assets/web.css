@@ -35,5 +35,53 @@ body {
 div[aria-hidden='true']:has(main) {
   display: flex !important;
   content-visibility: hidden;
-  pointer-events: none;
+}
+
+/* React Native's defaults, for src/platform/plainViews.web.tsx. :where lets any style overrule them. */
+:where(.plain-view, .plain-text) {
+  box-sizing: border-box;
+  min-width: 0;
+  min-height: 0;
+  margin: 0;
+  padding: 0;
+  border: 0 solid;
+  background-color: transparent;
+}
+:where(.plain-view) {
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+}
+:where(.plain-text) {
+  font-weight: normal;
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+  unicode-bidi: plaintext;
+}
+:where(.one-line) {
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+:where(.some-lines) {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  max-width: 100%;
+  overflow: clip;
+}
+:where(.plain-button) {
+  touch-action: manipulation;
+  /* A click would leave a caret here, which the browser then seeks through every hidden screen. */
+  -webkit-user-select: none;
+  user-select: none;
+}
+:where(.plain-button:not(:disabled)) {
+  cursor: pointer;
+}
+.plain-button:not(:disabled):active {
+  opacity: 0.65;
 }

@@ -18,6 +18,8 @@ export { randomId as newId } from '../platform/randomId';
 
 type RecordMap<K extends RecordKind> = ReadonlyMap<string, Row<K>>;
 
+/** Time for an edit to be painted before it is sent. */
+const SEND_AFTER_MS = 100;
 const NO_RECORDS = new Map<string, never>();
 const DEFAULT_SETTINGS = settingsSchema.parse({});
 /** Seen only by a screen that is closing after a sign-out. */
@@ -96,6 +98,6 @@ export async function saveChanges(changes: readonly Change[]): Promise<boolean> 
     showToast({ tone: 'error', text: t('session:notSaved', { reason: errorMessage(error) }) });
     return false;
   }
-  replica.syncer.nudge();
+  setTimeout(() => replica.syncer.nudge(), SEND_AFTER_MS);
   return true;
 }

@@ -2,7 +2,8 @@ import { space, TOUCH_TARGET } from '@bookbox/design';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PlainView } from '../platform/plainViews';
 import { Column } from './Flex';
 import { Glyph } from './Glyph';
 import { Touch, type TouchProps } from './Touch';
@@ -50,9 +51,9 @@ export function EntryRow({
       {content}
     </Touch>
   ) : (
-    <View style={styles.row} testID={touch.testID}>
+    <PlainView style={styles.row} testID={touch.testID}>
       {content}
-    </View>
+    </PlainView>
   );
 }
 

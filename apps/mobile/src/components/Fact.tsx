@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { PlainView } from '../platform/plainViews';
 import { Txt, type Ink } from './Txt';
 
 interface Props {
@@ -14,7 +15,7 @@ interface Props {
 /** A captioned value. Several share a wrapping `Inline`. */
 export function Fact({ label, value, detail, ink, style, testID }: Props): ReactElement {
   return (
-    <View accessible style={[styles.fact, style]} testID={testID}>
+    <PlainView accessible style={[styles.fact, style]} testID={testID}>
       <Txt type="caption">{label}</Txt>
       <Txt type="strong" ink={ink}>
         {value}
@@ -24,7 +25,7 @@ export function Fact({ label, value, detail, ink, style, testID }: Props): React
           {detail}
         </Txt>
       ) : null}
-    </View>
+    </PlainView>
   );
 }
 

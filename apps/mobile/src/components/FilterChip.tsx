@@ -2,7 +2,8 @@ import { corners, space, type Tone } from '@bookbox/design';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PlainView } from '../platform/plainViews';
 import { Glyph } from './Glyph';
 import { useTints } from './tints';
 import { Touch, type TouchProps } from './Touch';
@@ -36,7 +37,7 @@ export function FilterChip({
       aria-checked={role === 'button' ? undefined : on}
       style={styles.target}
     >
-      <View style={[styles.chip, tint]}>
+      <PlainView style={[styles.chip, tint]}>
         {shownIcon && <Glyph icon={shownIcon} ink={ink} size={14} />}
         <Txt type="smallStrong" ink={ink}>
           {label}
@@ -46,7 +47,7 @@ export function FilterChip({
             {count}
           </Txt>
         )}
-      </View>
+      </PlainView>
     </Touch>
   );
 }

@@ -1,15 +1,17 @@
 import { space, type Gap } from '@bookbox/design';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PlainView } from '../platform/plainViews';
+import type { PlainViewProps } from '../platform/plainViews.types';
 
-interface ColumnProps extends ViewProps {
+interface ColumnProps extends PlainViewProps {
   gap?: Gap | 'none';
   /** Takes the room that is left in its row. */
   grow?: boolean;
 }
 
 export function Column({ gap = 'md', grow, style, ...rest }: ColumnProps): ReactElement {
-  return <View {...rest} style={[styles[gap], grow && styles.grow, style]} />;
+  return <PlainView {...rest} style={[styles[gap], grow && styles.grow, style]} />;
 }
 
 interface InlineProps extends ColumnProps {
@@ -29,7 +31,7 @@ export function Inline({
   ...rest
 }: InlineProps): ReactElement {
   return (
-    <View
+    <PlainView
       {...rest}
       style={[
         styles.row,

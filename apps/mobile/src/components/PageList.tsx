@@ -1,10 +1,11 @@
 import { space } from '@bookbox/design';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import { PlainView } from '../platform/plainViews';
 
 function Gap(): ReactElement {
-  return <View style={styles.gap} />;
+  return <PlainView style={styles.gap} />;
 }
 
 /** In points beyond the screen: about one card, since each costs time at every edit. */
@@ -13,10 +14,7 @@ const DRAWN_AHEAD = 150;
 // Holding the old first row in place would hide rows that a filter or a save puts above it.
 const FROM_THE_TOP = { disabled: true };
 
-/** A long list with the page's margins, for a `ScreenPage` with `fill`. */
-export function PageList<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactElement {
+function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
@@ -28,6 +26,9 @@ export function PageList<Item>(
     />
   );
 }
+
+/** A long list with the page's margins, for a `ScreenPage` with `fill`. Each redraw measures it. */
+export const PageList = memo(List) as typeof List;
 
 const content = { paddingHorizontal: space.page, paddingTop: space.xs, paddingBottom: space.xxl };
 

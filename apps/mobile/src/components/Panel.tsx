@@ -1,9 +1,11 @@
 import { corners, space, type Tone } from '@bookbox/design';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PlainView } from '../platform/plainViews';
+import type { PlainViewProps } from '../platform/plainViews.types';
 import { useTints } from './tints';
 
-interface Props extends ViewProps {
+interface Props extends PlainViewProps {
   tone?: Tone;
   /** No padding, for a panel of `EntryRow`s. */
   flush?: boolean;
@@ -13,7 +15,10 @@ interface Props extends ViewProps {
 export function Panel({ tone, flush, style, ...rest }: Props): ReactElement {
   const tint = useTints()[tone ?? 'card'];
   return (
-    <View {...rest} style={[styles.panel, tint, flush ? styles.flush : styles.padded, style]} />
+    <PlainView
+      {...rest}
+      style={[styles.panel, tint, flush ? styles.flush : styles.padded, style]}
+    />
   );
 }
 

@@ -2,13 +2,13 @@ import { COLUMN_WIDTH, space } from '@bookbox/design';
 import {
   createContext,
   useContext,
-  useDeferredValue,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAfterPaint } from '../state/afterPaint';
 import { themed } from '../theme/palette';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 import { ToastStack } from './ToastStack';
@@ -25,7 +25,7 @@ interface Props extends TitleBarProps, PropsWithChildren {
 
 /** A page opens with its header, and its content follows without holding up the next tap. */
 function AfterOpening({ children }: PropsWithChildren): ReactNode {
-  return useDeferredValue(true, false) ? children : null;
+  return useAfterPaint(true, false) ? children : null;
 }
 
 export function ScreenPage({ fill, footer, children, ...header }: Props): ReactElement {

@@ -1,7 +1,8 @@
 import { corners, space, type Tone } from '@bookbox/design';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PlainView } from '../platform/plainViews';
 import { Glyph } from './Glyph';
 import { useTints } from './tints';
 import { Txt } from './Txt';
@@ -15,12 +16,12 @@ interface Props {
 /** A status in a word or two. It cannot be tapped. */
 export function Tag({ label, tone = 'neutral', icon }: Props): ReactElement {
   return (
-    <View style={[styles.tag, useTints()[tone]]}>
+    <PlainView style={[styles.tag, useTints()[tone]]}>
       {icon && <Glyph icon={icon} ink={tone} size={12} />}
       <Txt type="caption" ink={tone}>
         {label}
       </Txt>
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,9 +1,10 @@
 import { space } from '@bookbox/design';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useContext, useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useContext, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useAfterPaint } from '../state/afterPaint';
 import { removeToast, useToastMessages, type ToastMessage } from '../state/toasts';
 import { Action, IconAction } from './Action';
 import { Column } from './Flex';
@@ -31,7 +32,7 @@ function ToastCard({ message }: { message: ToastMessage }): ReactElement {
 
 function Messages(): ReactElement {
   // The change that a toast reports is painted first.
-  const messages = useDeferredValue(useToastMessages().messages);
+  const messages = useAfterPaint(useToastMessages().messages);
   return (
     <Column gap="sm" style={styles.stack}>
       {messages.map((message) => (

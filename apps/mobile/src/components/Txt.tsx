@@ -1,6 +1,8 @@
 import { typeScale, type Palette, type Tone, type TypeStyle } from '@bookbox/design';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PlainText } from '../platform/plainViews';
+import type { PlainTextProps } from '../platform/plainViews.types';
 import { themed } from '../theme/palette';
 
 export type Ink = Tone | 'plain' | 'faint' | 'onFill';
@@ -11,7 +13,7 @@ export function inkColour(palette: Palette, ink: Ink): string {
   return ink === 'onFill' ? palette.onFill : palette[ink].ink;
 }
 
-interface Props extends TextProps {
+interface Props extends PlainTextProps {
   type?: TypeStyle;
   /** Captions are faint unless told otherwise. */
   ink?: Ink;
@@ -21,7 +23,10 @@ interface Props extends TextProps {
 export function Txt({ type = 'body', ink, centred, style, ...rest }: Props): ReactElement {
   const colour = useInks()[ink ?? (type === 'caption' ? 'faint' : 'plain')];
   return (
-    <Text {...rest} style={[styles.text, styles[type], colour, centred && styles.centred, style]} />
+    <PlainText
+      {...rest}
+      style={[styles.text, styles[type], colour, centred && styles.centred, style]}
+    />
   );
 }
 

@@ -1,12 +1,12 @@
 import { corners, space } from '@bookbox/design';
 import { countToAnswer } from '@bookbox/rules';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Glyph } from '../components/Glyph';
 import { Touch } from '../components/Touch';
 import { Txt } from '../components/Txt';
-import { useBoxes } from '../features/skips/useBoxes';
+import { useTrailingBoxes } from '../features/skips/useBoxes';
 import { useClock } from '../state/clock';
 import { themed } from '../theme/palette';
 import { tabRoutes } from './tabs';
@@ -58,9 +58,7 @@ export const TabButton = memo(function TabButton({
 });
 
 export const DecisionsTabButton = memo(function DecisionsTabButton(props: Props): ReactElement {
-  return (
-    <TabButton {...props} count={countToAnswer(useDeferredValue(useBoxes()), useClock().now)} />
-  );
+  return <TabButton {...props} count={countToAnswer(useTrailingBoxes(), useClock().now)} />;
 });
 
 const useStyles = themed((palette) =>

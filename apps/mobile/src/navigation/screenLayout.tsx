@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { BrokenPage } from '../components/BrokenPage';
+import { afterPaint } from '../state/afterPaint';
 import { PresenceContext, type ScreenPresence } from '../state/inView';
 
 function Presence({ children }: PropsWithChildren): ReactElement {
@@ -15,7 +16,10 @@ function Presence({ children }: PropsWithChildren): ReactElement {
     },
   }));
   useEffect(
-    () => navigation.addListener('focus', () => returns.forEach((listener) => listener())),
+    () =>
+      navigation.addListener('focus', () =>
+        afterPaint(() => returns.forEach((listener) => listener())),
+      ),
     [navigation, returns],
   );
   return <PresenceContext value={presence}>{children}</PresenceContext>;

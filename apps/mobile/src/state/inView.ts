@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand';
 
 export interface ScreenPresence {
   isInView(): boolean;
-  /** Calls back each time the screen comes into view. Returns a function that stops it. */
+  /** Calls back each time the screen is painted on coming into view. Returns a function that stops it. */
   onReturn(listener: () => void): () => void;
 }
 

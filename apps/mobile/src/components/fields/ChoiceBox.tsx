@@ -1,6 +1,7 @@
 import { space } from '@bookbox/design';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PlainView } from '../../platform/plainViews';
 import { FilterChip } from '../FilterChip';
 import { Labelled, type LabelledProps } from './Labelled';
 
@@ -24,7 +25,7 @@ export function ChoiceBox<Value>({
 }: ChoiceBoxProps<Value>): ReactElement {
   return (
     <Labelled {...labels}>
-      <View role="radiogroup" aria-label={labels.label} style={styles.chips}>
+      <PlainView role="radiogroup" aria-label={labels.label} style={styles.chips}>
         {choices.map((choice) => (
           <FilterChip
             key={choice.label}
@@ -34,7 +35,7 @@ export function ChoiceBox<Value>({
             onPress={() => onChange(choice.value)}
           />
         ))}
-      </View>
+      </PlainView>
     </Labelled>
   );
 }
@@ -58,7 +59,7 @@ export function MultiChoiceBox<Value>({
     );
   return (
     <Labelled {...labels}>
-      <View role="group" aria-label={labels.label} style={styles.chips}>
+      <PlainView role="group" aria-label={labels.label} style={styles.chips}>
         {choices.map((choice) => (
           <FilterChip
             key={String(choice.value)}
@@ -67,7 +68,7 @@ export function MultiChoiceBox<Value>({
             onPress={() => toggle(choice.value)}
           />
         ))}
-      </View>
+      </PlainView>
     </Labelled>
   );
 }

@@ -4,7 +4,8 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PlainView } from '../../platform/plainViews';
 import { Glyph } from '../Glyph';
 import { EntryRow } from '../EntryRow';
 import { Sheet } from '../Sheet';
@@ -36,7 +37,7 @@ export function SelectSheet<Value>(
       {props.choices.length >= SEARCH_FROM && (
         <SearchBox label={t('search')} value={search} onChange={setSearch} />
       )}
-      <View role="radiogroup" aria-label={props.label} style={styles.list}>
+      <PlainView role="radiogroup" aria-label={props.label} style={styles.list}>
         {found.slice(0, MOST_LISTED).map(({ value, label }) => (
           <EntryRow
             key={String(value)}
@@ -47,7 +48,7 @@ export function SelectSheet<Value>(
             onPress={() => pick(value)}
           />
         ))}
-      </View>
+      </PlainView>
       {found.length === 0 && <Txt ink="faint">{t('noMatches')}</Txt>}
       {found.length > MOST_LISTED && (
         <Txt ink="faint">{t('searchForMore', { count: found.length - MOST_LISTED })}</Txt>

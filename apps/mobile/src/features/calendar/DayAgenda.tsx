@@ -1,10 +1,11 @@
 import { firstBusyDay, type Agenda } from '@bookbox/rules';
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryRow } from '../../components/EntryRow';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
 import { dateLabel } from '../../locales/dates';
+import { useAfterPaint } from '../../state/afterPaint';
 import { AgendaRow } from './AgendaRow';
 
 interface Props {
@@ -17,10 +18,15 @@ interface Props {
 /** As many rows as fit under the grid. A busier day's others are drawn a moment later. */
 const FIRST_ROWS = 4;
 
-export function DayAgenda({ date, agenda, zone, onChoose }: Props): ReactElement {
+export const DayAgenda = memo(function DayAgenda({
+  date,
+  agenda,
+  zone,
+  onChoose,
+}: Props): ReactElement {
   const { t } = useTranslation('calendar');
   const all = agenda.get(date);
-  const items = useDeferredValue(date, '') === date ? all : all?.slice(0, FIRST_ROWS);
+  const items = useAfterPaint(date, '') === date ? all : all?.slice(0, FIRST_ROWS);
   const next = firstBusyDay(agenda, date);
   return (
     <Part title={dateLabel(date, 'spoken')}>
@@ -35,4 +41,4 @@ export function DayAgenda({ date, agenda, zone, onChoose }: Props): ReactElement
       </Panel>
     </Part>
   );
-}
+});

@@ -2,11 +2,12 @@ import { corners, space } from '@bookbox/design';
 import { countByKind, dayOf, type AgendaItem } from '@bookbox/rules';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Glyph } from '../../components/Glyph';
 import { Touch } from '../../components/Touch';
 import { Txt } from '../../components/Txt';
 import { dateLabel } from '../../locales/dates';
+import { PlainView } from '../../platform/plainViews';
 import { themed } from '../../theme/palette';
 import { KIND_LOOKS } from './kindLooks';
 
@@ -36,16 +37,16 @@ export const DayCell = memo(function DayCell(props: Props): ReactElement {
       onPress={() => onChoose(date)}
       style={[styles.cell, chosen && styles.chosen]}
     >
-      <View style={[styles.number, isToday && styles.today]}>
+      <PlainView style={[styles.number, isToday && styles.today]}>
         <Txt type="figure" ink={isToday ? 'onFill' : 'plain'} maxFontSizeMultiplier={1.5}>
           {dayOf(date)}
         </Txt>
-      </View>
-      <View style={styles.marks}>
+      </PlainView>
+      <PlainView style={styles.marks}>
         {counts.map(({ kind }) => (
           <Glyph key={kind} {...KIND_LOOKS[kind]} size={12} />
         ))}
-      </View>
+      </PlainView>
     </Touch>
   );
 });

@@ -1,12 +1,13 @@
 import { space } from '@bookbox/design';
 import { AGENDA_KINDS, weeksOf, type Agenda } from '@bookbox/rules';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column, Inline } from '../../components/Flex';
 import { Glyph } from '../../components/Glyph';
 import { Txt } from '../../components/Txt';
 import { monthLabel } from '../../locales/dates';
+import { PlainView } from '../../platform/plainViews';
 import { DayCell } from './DayCell';
 import { KIND_LOOKS } from './kindLooks';
 
@@ -18,22 +19,28 @@ interface Props {
   onChoose(date: string): void;
 }
 
-export function DayGrid({ month, agenda, today, chosen, onChoose }: Props): ReactElement {
+export const DayGrid = memo(function DayGrid({
+  month,
+  agenda,
+  today,
+  chosen,
+  onChoose,
+}: Props): ReactElement {
   const { t } = useTranslation('calendar');
   return (
     <Column gap="xs" style={styles.grid}>
-      <View aria-hidden style={styles.week}>
+      <PlainView aria-hidden style={styles.week}>
         {t('weekdays', { returnObjects: true }).map((name) => (
           <Txt key={name} type="caption" centred maxFontSizeMultiplier={1.5} style={styles.slot}>
             {name}
           </Txt>
         ))}
-      </View>
-      <View role="radiogroup" aria-label={monthLabel(month)}>
+      </PlainView>
+      <PlainView role="radiogroup" aria-label={monthLabel(month)}>
         {weeksOf(month).map((week, row) => (
-          <View key={row} style={styles.week}>
+          <PlainView key={row} style={styles.week}>
             {week.map((date, weekday) => (
-              <View key={weekday} style={styles.slot}>
+              <PlainView key={weekday} style={styles.slot}>
                 {date && (
                   <DayCell
                     date={date}
@@ -43,12 +50,12 @@ export function DayGrid({ month, agenda, today, chosen, onChoose }: Props): Reac
                     onChoose={onChoose}
                   />
                 )}
-              </View>
+              </PlainView>
             ))}
-          </View>
+          </PlainView>
         ))}
-      </View>
-      <View aria-hidden style={styles.legend}>
+      </PlainView>
+      <PlainView aria-hidden style={styles.legend}>
         {AGENDA_KINDS.map((kind) => (
           <Inline key={kind} gap="xs">
             <Glyph {...KIND_LOOKS[kind]} size={12} />
@@ -57,10 +64,10 @@ export function DayGrid({ month, agenda, today, chosen, onChoose }: Props): Reac
             </Txt>
           </Inline>
         ))}
-      </View>
+      </PlainView>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Seven days of 44 points need the page's margins on a 320-point phone.

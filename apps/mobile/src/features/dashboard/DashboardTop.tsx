@@ -1,12 +1,13 @@
 import { space } from '@bookbox/design';
 import { formatTotal, isZeroTotal, monthOf, spendingIn, today } from '@bookbox/rules';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSettings } from '../../api/records';
 import { Fact } from '../../components/Fact';
 import { Column, Inline } from '../../components/Flex';
 import { monthLabel } from '../../locales/dates';
+import { useAfterPaint } from '../../state/afterPaint';
 import { useClock } from '../../state/clock';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { useBoxes } from '../skips/useBoxes';
@@ -15,7 +16,7 @@ import { UnconfirmedSkips } from '../subscription/OpenQuestions';
 
 function Totals(): ReactElement | null {
   const { t } = useTranslation('skips');
-  const ledger = useDeferredValue(useLedger());
+  const ledger = useAfterPaint(useLedger());
   const settings = useSettings();
   const month = monthOf(today(useClock()));
   const spent = useMemo(() => spendingIn(month, ledger, settings).spent, [month, ledger, settings]);

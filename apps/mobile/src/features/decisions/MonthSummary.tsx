@@ -3,13 +3,15 @@ import { formatTotal, splitByDecision, type DecisionMonth } from '@bookbox/rules
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSettings } from '../../api/records';
 import { Action } from '../../components/Action';
 import { Fact } from '../../components/Fact';
 import { Column, Inline } from '../../components/Flex';
 import { Txt } from '../../components/Txt';
+import { useBusy } from '../../components/useBusy';
 import { monthLabel } from '../../locales/dates';
+import { PlainView } from '../../platform/plainViews';
 import { usePalette } from '../../theme/palette';
 import { closeMonth } from '../skips/actions';
 
@@ -20,6 +22,7 @@ export function MonthSummary({ month }: { month: DecisionMonth }): ReactElement 
   const cycles = month.all.map(({ cycle }) => cycle);
   const { spent, saved, undecided } = splitByDecision(cycles, useSettings());
   const name = monthLabel(month.month);
+  const close = useBusy(() => closeMonth(month));
   const shares = [
     { flexGrow: spent.amount, backgroundColor: palette.good.ink },
     { flexGrow: saved.amount, backgroundColor: palette.accent.ink },
@@ -36,14 +39,14 @@ export function MonthSummary({ month }: { month: DecisionMonth }): ReactElement 
           label={t('decisions.close')}
           aria-label={t('decisions.closeNamed', { month: name })}
           disabled={cycles.every(({ decision }) => decision !== 'undecided')}
-          onPress={() => void closeMonth(month)}
+          {...close}
         />
       </Inline>
-      <View style={styles.bar} aria-hidden>
+      <PlainView style={styles.bar} aria-hidden>
         {shares.map(
-          (share) => share.flexGrow > 0 && <View key={share.backgroundColor} style={share} />,
+          (share) => share.flexGrow > 0 && <PlainView key={share.backgroundColor} style={share} />,
         )}
-      </View>
+      </PlainView>
       <Inline wrap top gap="md">
         <Fact
           testID="month-kept"

@@ -11,6 +11,7 @@ import {
 import type { Copy, Edition } from '@bookbox/schemas';
 import { useMemo } from 'react';
 import { readRecordMap, readRecords, useRecordMap, useRecords } from '../../api/records';
+import { useAfterPaint } from '../../state/afterPaint';
 
 // Shared by every screen, and rebuilt only when a copy or an edition changes.
 const booksOf = perRecord((copies: readonly Copy[]) =>
@@ -30,13 +31,19 @@ export function useDuplicateIndex(): DuplicateIndex {
   return indexOf(useBooks());
 }
 
-/** The copies that this book would repeat, other than the one being edited. */
+/** The copies that this book would repeat, other than the one being edited, found a frame later. */
 export function useDuplicates(query: BookQuery, exceptCopyId?: string): DuplicateMatch[] {
-  const books = useBooks();
+  const copies = useRecords('copies');
+  const editions = useRecordMap('editions');
   const { isbn, title, author, boxId, boxName } = query;
+  const wanted = useMemo(
+    () => ({ copies, editions, query: { isbn, title, author, boxId, boxName } }),
+    [copies, editions, isbn, title, author, boxId, boxName],
+  );
+  const asked = useAfterPaint<typeof wanted | null>(wanted, null);
   return useMemo(() => {
-    if (!isbn && !title) return [];
-    const matches = findDuplicates(indexOf(books), { isbn, title, author, boxId, boxName });
+    if (!asked?.query.isbn && !asked?.query.title) return [];
+    const matches = findDuplicates(indexOf(booksOf(asked.copies)(asked.editions)), asked.query);
     return matches.filter(({ copy }) => copy.id !== exceptCopyId);
-  }, [books, isbn, title, author, boxId, boxName, exceptCopyId]);
+  }, [asked, exceptCopyId]);
 }

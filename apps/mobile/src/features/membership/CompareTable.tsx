@@ -2,10 +2,11 @@ import { space } from '@bookbox/design';
 import { boxFigures, type BoxState } from '@bookbox/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useRecordMap, useSettings } from '../../api/records';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
+import { PlainView } from '../../platform/plainViews';
 import { themed } from '../../theme/palette';
 import { useBooks } from '../library/useBooks';
 import { COMPARE_ROWS, compareCells } from './compareRows';
@@ -28,8 +29,8 @@ export function CompareTable({ boxes }: { boxes: readonly BoxState[] }): ReactEl
   return (
     <Panel flush>
       <ScrollView horizontal tabIndex={0} contentContainerStyle={[styles.scrolled, { width }]}>
-        <View role="table" aria-label={t('compare.title')} style={styles.cell}>
-          <View role="row" style={styles.row}>
+        <PlainView role="table" aria-label={t('compare.title')} style={styles.cell}>
+          <PlainView role="row" style={styles.row}>
             {columns.map(({ id, name }) => (
               <Txt
                 key={id}
@@ -42,9 +43,9 @@ export function CompareTable({ boxes }: { boxes: readonly BoxState[] }): ReactEl
                 {name}
               </Txt>
             ))}
-          </View>
+          </PlainView>
           {COMPARE_ROWS.map((row) => (
-            <View key={row} role="row" style={[styles.row, styles.ruled]}>
+            <PlainView key={row} role="row" style={[styles.row, styles.ruled]}>
               <Txt role="rowheader" type="caption" style={styles.name}>
                 {t(`compare.rows.${row}`)}
               </Txt>
@@ -56,7 +57,7 @@ export function CompareTable({ boxes }: { boxes: readonly BoxState[] }): ReactEl
                     [row]: { value, detail },
                   },
                 }) => (
-                  <View
+                  <PlainView
                     key={id}
                     accessible
                     role="cell"
@@ -81,12 +82,12 @@ export function CompareTable({ boxes }: { boxes: readonly BoxState[] }): ReactEl
                         {detail}
                       </Txt>
                     ) : null}
-                  </View>
+                  </PlainView>
                 ),
               )}
-            </View>
+            </PlainView>
           ))}
-        </View>
+        </PlainView>
       </ScrollView>
     </Panel>
   );

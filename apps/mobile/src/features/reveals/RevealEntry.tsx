@@ -72,7 +72,7 @@ export function RevealEntry(props: Props): ReactElement {
         </Inline>
       )}
       {useIsCovered(reveal) ? <SpoilerCover reveal={reveal} /> : <Uncovered {...props} />}
-      {reveal.kind === 'book' && <OwnedWarning reveal={reveal} />}
+      {reveal.kind === 'book' && <OwnedWarning key={reveal.id} reveal={reveal} />}
     </Column>
   );
 }

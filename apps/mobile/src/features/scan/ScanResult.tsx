@@ -1,7 +1,7 @@
 import { foundBook, reviewBatch } from '@bookbox/rules';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useIsbnLookUp } from '../../api/isbn';
@@ -11,6 +11,7 @@ import { Column, Inline } from '../../components/Flex';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
+import { useBusy } from '../../components/useBusy';
 import { showToast } from '../../state/toasts';
 import { DuplicateWarning } from '../library/DuplicateWarning';
 import { useDuplicateIndex } from '../library/useBooks';
@@ -23,7 +24,6 @@ export function ScanResult({ isbn, onDone }: { isbn: string; onDone(): void }): 
   const navigation = useNavigation();
   const { data: match, isPending } = useIsbnLookUp(isbn);
   const catalog = useRecordMap('boxes');
-  const [isSaving, setSaving] = useState(false);
   const books = [{ id: isbn, isbn, found: match && foundBook(match, catalog) }];
   const entry = reviewBatch({ books, all: {} }, useDuplicateIndex())[0]!;
   const { details, matches, isOwned } = entry;
@@ -45,14 +45,11 @@ export function ScanResult({ isbn, onDone }: { isbn: string; onDone(): void }): 
     onDone();
   }
 
-  async function saveNow(): Promise<void> {
-    setSaving(true);
-    const isSaved = await saveEntries([entry]);
-    setSaving(false);
-    if (!isSaved) return;
+  const saveNow = useBusy(async () => {
+    if (!(await saveEntries([entry]))) return;
     showToast({ text: t('result.saved') });
     onDone();
-  }
+  });
 
   const formLabel = sameIsbn || isOwned ? 'addAnother' : title ? 'add' : 'enter';
   return (
@@ -68,15 +65,7 @@ export function ScanResult({ isbn, onDone }: { isbn: string; onDone(): void }): 
         </Panel>
       )}
       <Inline wrap>
-        {isUnanswered && (
-          <Action
-            grow
-            kind="main"
-            label={t('result.saveBare')}
-            busy={isSaving}
-            onPress={() => void saveNow()}
-          />
-        )}
+        {isUnanswered && <Action grow kind="main" label={t('result.saveBare')} {...saveNow} />}
         <Action
           grow
           kind={isUnanswered || isOwned || sameIsbn ? 'plain' : 'main'}

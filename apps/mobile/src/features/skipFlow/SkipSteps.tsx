@@ -5,13 +5,14 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Mail from 'lucide-react-native/icons/mail';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Action } from '../../components/Action';
 import { Blank } from '../../components/Blank';
 import { Inline } from '../../components/Flex';
 import { ScreenPage } from '../../components/ScreenPage';
 import { Txt } from '../../components/Txt';
+import { useBusy } from '../../components/useBusy';
 import { closingLabel, monthLabel } from '../../locales/dates';
 import { PortalView } from '../../platform/PortalView';
 import { useClock } from '../../state/clock';
@@ -22,7 +23,7 @@ import { SkipReview } from './SkipReview';
 import { useSkipLink } from './useSkipLink';
 
 /** Review, open the box's page, answer. The step follows from the cycle, so a restart resumes it. */
-export function SkipSteps(item: BoxCycle): ReactElement {
+export const SkipSteps = memo(function SkipSteps(item: BoxCycle): ReactElement {
   const { t } = useTranslation(['skips', 'subscription']);
   const navigation = useNavigation();
   const clock = useClock();
@@ -35,9 +36,9 @@ export function SkipSteps(item: BoxCycle): ReactElement {
   const leave = (): void => {
     if (navigation.isFocused()) navigation.goBack();
   };
-  const record = async (): Promise<void> => {
+  const record = useBusy(async () => {
     if (await decide(item, 'skip')) leave();
-  };
+  });
   const answers = <SkipAnswers {...item} onAnswered={leave} />;
 
   if (cycle.decision === 'skip') {
@@ -67,7 +68,7 @@ export function SkipSteps(item: BoxCycle): ReactElement {
   );
 
   if (cycle.closesAt <= clock.now) {
-    const log = <Action label={t('subscription:logSkip')} onPress={() => void record()} />;
+    const log = <Action label={t('subscription:logSkip')} {...record} />;
     return (
       <ScreenPage
         {...header}
@@ -144,7 +145,7 @@ export function SkipSteps(item: BoxCycle): ReactElement {
           onPress={() => navigation.navigate('EditSubscription', { id: cycle.subscriptionId })}
         />
       )}
-      <Action label={t('flow.already')} onPress={() => void record()} />
+      <Action label={t('flow.already')} {...record} />
     </>
   );
   return (
@@ -157,4 +158,4 @@ export function SkipSteps(item: BoxCycle): ReactElement {
       )}
     </ScreenPage>
   );
-}
+});

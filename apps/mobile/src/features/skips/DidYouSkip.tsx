@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Action } from '../../components/Action';
 import { Inline } from '../../components/Flex';
 import { Notice } from '../../components/Notice';
+import { useBusy } from '../../components/useBusy';
 import { monthLabel } from '../../locales/dates';
 import { decide, dropStartedSkip } from './actions';
 
@@ -17,15 +18,12 @@ export function SkipAnswers({
   const answer = async (saving: Promise<boolean>): Promise<void> => {
     if (await saving) onAnswered?.();
   };
+  const yes = useBusy(() => answer(decide(item, 'skip')));
+  const no = useBusy(() => answer(dropStartedSkip(item)));
   return (
     <Inline wrap>
-      <Action
-        grow
-        kind="main"
-        label={t('confirm.yes')}
-        onPress={() => void answer(decide(item, 'skip'))}
-      />
-      <Action grow label={t('confirm.no')} onPress={() => void answer(dropStartedSkip(item))} />
+      <Action grow kind="main" label={t('confirm.yes')} {...yes} />
+      <Action grow label={t('confirm.no')} {...no} />
       {onAnswered && <Action grow label={t('confirm.later')} onPress={onAnswered} />}
     </Inline>
   );

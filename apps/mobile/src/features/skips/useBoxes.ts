@@ -5,7 +5,9 @@ import {
   type BoxState,
   type Clock,
 } from '@bookbox/rules';
+import { useMemo } from 'react';
 import { readRecordMap, readRecords, useRecordMap, useRecords } from '../../api/records';
+import { useAfterPaint } from '../../state/afterPaint';
 import { useClock } from '../../state/clock';
 
 // One result serves every screen, so they agree, and the rules run once for each change.
@@ -23,14 +25,23 @@ function boxesFor(stored: BoxRecords, clock: Clock): readonly BoxState[] {
   return last.list.boxes;
 }
 
+function useBoxRecords(): BoxRecords {
+  const subscriptions = useRecords('subscriptions');
+  const cycles = useRecords('cycles');
+  const plans = useRecordMap('plans');
+  return useMemo(() => ({ subscriptions, cycles, plans }), [subscriptions, cycles, plans]);
+}
+
 /** Every subscription's state, most urgent first and cancelled ones last. */
 export function useBoxes(): readonly BoxState[] {
-  const stored = {
-    subscriptions: useRecords('subscriptions'),
-    cycles: useRecords('cycles'),
-    plans: useRecordMap('plans'),
-  };
-  return boxesFor(stored, useClock());
+  return boxesFor(useBoxRecords(), useClock());
+}
+
+/** The same a frame later, for what surrounds a tapped choice: the rules run once it is painted. */
+export function useTrailingBoxes(): readonly BoxState[] {
+  const stored = useAfterPaint(useBoxRecords());
+  const clock = useClock();
+  return useMemo(() => boxesFor(stored, clock), [stored, clock]);
 }
 
 export function useBox(id: string): BoxState | undefined {

@@ -1,10 +1,11 @@
 import { space } from '@bookbox/design';
 import { formatTotal, type MonthBar } from '@bookbox/rules';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Inline } from '../../components/Flex';
 import { Txt } from '../../components/Txt';
 import { monthLabel } from '../../locales/dates';
+import { PlainView } from '../../platform/plainViews';
 import { themed } from '../../theme/palette';
 
 const CHART_HEIGHT = 88;
@@ -18,22 +19,22 @@ export function MonthChart({ bars, period }: { bars: MonthBar[]; period: string 
       {bars.map(({ month, spent, height }) => {
         const shown = month.startsWith(period);
         return (
-          <View
+          <PlainView
             key={month}
             accessible
             role="img"
             aria-label={`${monthLabel(month)}: ${formatTotal(spent)}`}
             style={styles.month}
           >
-            <View style={styles.track}>
-              <View
+            <PlainView style={styles.track}>
+              <PlainView
                 style={[
                   styles.bar,
                   shown && styles.shown,
                   { height: Math.max(FLAT, height * CHART_HEIGHT) },
                 ]}
               />
-            </View>
+            </PlainView>
             <Txt
               type="caption"
               ink={month === period ? 'plain' : 'faint'}
@@ -43,7 +44,7 @@ export function MonthChart({ bars, period }: { bars: MonthBar[]; period: string 
             >
               {monthLabel(month, 'short').charAt(0)}
             </Txt>
-          </View>
+          </PlainView>
         );
       })}
     </Inline>

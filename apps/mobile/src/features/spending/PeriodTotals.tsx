@@ -1,11 +1,12 @@
 import { formatTotal, type Spending, type Total } from '@bookbox/rules';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Fact } from '../../components/Fact';
 import { Column, Inline } from '../../components/Flex';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
+import { PlainView } from '../../platform/plainViews';
 
 /** What a period cost, above its parts. Children go between the two. */
 export function PeriodTotals({
@@ -18,9 +19,9 @@ export function PeriodTotals({
     name: 'boxes' | 'preorders' | 'saved' | 'undecided',
     total: Total,
   ): ReactElement => (
-    <View style={styles.half}>
+    <PlainView style={styles.half}>
       <Fact label={t(name)} value={formatTotal(total)} testID={`spending-${name}`} />
-    </View>
+    </PlainView>
   );
   return (
     <Panel>

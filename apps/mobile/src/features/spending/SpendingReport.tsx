@@ -11,7 +11,7 @@ import {
   type Spending,
 } from '@bookbox/rules';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '../../api/records';
 import { Fact } from '../../components/Fact';
@@ -21,6 +21,7 @@ import { Glyph } from '../../components/Glyph';
 import { Panel } from '../../components/Panel';
 import { Stepper } from '../../components/Stepper';
 import { monthLabel } from '../../locales/dates';
+import { useAfterPaint } from '../../state/afterPaint';
 import { useToday } from '../../state/clock';
 import { Breakdown } from './Breakdown';
 import { MissingRates } from './MissingRates';
@@ -42,7 +43,7 @@ export function SpendingReport({ ledger }: { ledger: Ledger }): ReactElement {
   const bars = useMemo(() => monthBars(period, ledger, settings), [period, ledger, settings]);
   const spending = useMemo(() => spendingIn(period, ledger, settings), [period, ledger, settings]);
   // The long lists start below the fold, so the totals paint without waiting for them.
-  const listed = useDeferredValue<Spending | null>(spending, null);
+  const listed = useAfterPaint<Spending | null>(spending, null);
   const missing = missingRates(allTime);
   const { back, forward } = neighbourMonths(month, unit, ledger, thisMonth);
 

@@ -1,10 +1,17 @@
-import { buildLedger, type Ledger } from '@bookbox/rules';
-import { useMemo } from 'react';
+import {
+  buildLedger,
+  perRecord,
+  type BoxState,
+  type Ledger,
+  type PreorderEntry,
+} from '@bookbox/rules';
 import { usePreorders } from '../preorders/usePreorders';
 import { useBoxes } from '../skips/useBoxes';
 
+const ledgerOf = perRecord((boxes: readonly BoxState[]) =>
+  perRecord((preorders: readonly PreorderEntry[]) => buildLedger(boxes, preorders)),
+);
+
 export function useLedger(): Ledger {
-  const boxes = useBoxes();
-  const preorders = usePreorders();
-  return useMemo(() => buildLedger(boxes, preorders), [boxes, preorders]);
+  return ledgerOf(useBoxes())(usePreorders());
 }

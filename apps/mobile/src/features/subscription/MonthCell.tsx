@@ -1,12 +1,13 @@
 import { corners, space, type Tone } from '@bookbox/design';
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Glyph } from '../../components/Glyph';
 import { useTints } from '../../components/tints';
 import { Touch, type TouchProps } from '../../components/Touch';
 import { Txt } from '../../components/Txt';
 import { monthLabel } from '../../locales/dates';
+import { PlainView } from '../../platform/plainViews';
 import { usePalette } from '../../theme/palette';
 
 interface Props extends Omit<TouchProps, 'children' | 'style'> {
@@ -31,7 +32,7 @@ export function MonthCell({
   const tint = useTints()[tone];
   const outline = { borderColor: usePalette().ink };
   return (
-    <View style={styles.slot}>
+    <PlainView style={styles.slot}>
       <Touch {...touch} style={[styles.cell, tint, dashed && styles.dashed, current && outline]}>
         <Txt type="caption" ink={tone}>
           {monthLabel(month, 'short')}
@@ -41,13 +42,13 @@ export function MonthCell({
           {mark ?? `’${month.slice(2, 4)}`}
         </Txt>
       </Touch>
-    </View>
+    </PlainView>
   );
 }
 
 /** `MonthCell`s, six to a row. */
 export function MonthCells({ children }: PropsWithChildren): ReactElement {
-  return <View style={styles.grid}>{children}</View>;
+  return <PlainView style={styles.grid}>{children}</PlainView>;
 }
 
 const styles = StyleSheet.create({

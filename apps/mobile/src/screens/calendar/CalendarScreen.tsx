@@ -22,6 +22,7 @@ import { DayGrid } from '../../features/calendar/DayGrid';
 import { usePreorders } from '../../features/preorders/usePreorders';
 import { useBoxes } from '../../features/skips/useBoxes';
 import { monthLabel } from '../../locales/dates';
+import { useAfterPaint } from '../../state/afterPaint';
 import { useToday, useZone } from '../../state/clock';
 
 export function CalendarScreen(): ReactElement {
@@ -30,7 +31,11 @@ export function CalendarScreen(): ReactElement {
   const day = useToday();
   const zone = useZone();
   // A day, a month with no day picked yet, or nothing, which follows today.
-  const [picked, setPicked] = useState<string>();
+  const [wanted, setPicked] = useState<string>();
+  const named = monthOf(wanted ?? day);
+  // Another month is named at once, and its days follow.
+  const last = useAfterPaint(wanted);
+  const picked = monthOf(last ?? day) === named ? wanted : last;
   const month = monthOf(picked ?? day);
 
   const [boxes, preorders, sales] = [useBoxes(), usePreorders(), useRecords('saleEvents')];
@@ -50,9 +55,9 @@ export function CalendarScreen(): ReactElement {
     >
       <Column>
         <Stepper
-          title={monthLabel(month)}
-          back={{ label: t('previous'), onPress: () => setPicked(addMonths(month, -1)) }}
-          forward={{ label: t('next'), onPress: () => setPicked(addMonths(month, 1)) }}
+          title={monthLabel(named)}
+          back={{ label: t('previous'), onPress: () => setPicked(addMonths(named, -1)) }}
+          forward={{ label: t('next'), onPress: () => setPicked(addMonths(named, 1)) }}
         />
         <DayGrid month={month} agenda={agenda} today={day} chosen={chosen} onChoose={setPicked} />
       </Column>

@@ -2,7 +2,7 @@ import { space } from '@bookbox/design';
 import type { Book } from '@bookbox/rules';
 import { useNavigation } from '@react-navigation/native';
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import { type ReactElement, useCallback, useDeferredValue } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '../../components/Blank';
@@ -10,11 +10,13 @@ import { Column } from '../../components/Flex';
 import { ScreenPage } from '../../components/ScreenPage';
 import { AddActions } from '../../features/library/browse/AddActions';
 import { BookList } from '../../features/library/browse/BookList';
+import { useBookView } from '../../features/library/browse/browseState';
 import { SearchRow } from '../../features/library/browse/SearchRow';
 import { SelectionBar } from '../../features/library/browse/SelectionBar';
 import { useSelection } from '../../features/library/browse/useSelection';
 import { useShownBooks } from '../../features/library/browse/useShownBooks';
 import { useBooks } from '../../features/library/useBooks';
+import { useAfterPaint } from '../../state/afterPaint';
 
 const NOT_YET: readonly Book[] = [];
 
@@ -23,8 +25,9 @@ export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
   const all = useBooks();
   // The page opens at once, and thousands of books are sorted into it just after.
-  const listed = useDeferredValue(all, NOT_YET);
+  const listed = useAfterPaint(all, NOT_YET);
   const shown = useShownBooks(listed);
+  const isGrid = useAfterPaint(useBookView((view) => view.isGrid));
   const selection = useSelection();
   const open = useCallback((id: string) => navigation.navigate('Copy', { id }), [navigation]);
 
@@ -58,6 +61,7 @@ export function LibraryScreen(): ReactElement {
       </View>
       {listed.length > 0 && (
         <BookList
+          isGrid={isGrid}
           shown={shown}
           selection={selection.ids}
           onPress={selection.ids ? selection.toggle : open}

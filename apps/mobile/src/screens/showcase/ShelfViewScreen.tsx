@@ -1,7 +1,7 @@
 import { shelfRow } from '@bookbox/rules';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import Library from 'lucide-react-native/icons/library';
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../api/records';
 import { Blank } from '../../components/Blank';
@@ -9,6 +9,7 @@ import { ScreenPage } from '../../components/ScreenPage';
 import { useBooks } from '../../features/library/useBooks';
 import { Bookshelf } from '../../features/shelf/Bookshelf';
 import { ShelfChoice } from '../../features/shelf/ShelfChoice';
+import { useAfterPaint } from '../../state/afterPaint';
 
 type Props = StaticScreenProps<{ shelfId?: string } | undefined>;
 
@@ -18,7 +19,7 @@ export function ShelfViewScreen({ route }: Props): ReactElement {
   const shelfId = useRecord('shelves', route.params?.shelfId)?.id;
   const books = useBooks();
   // The page opens at once, and thousands of books are sorted into it just after.
-  const isOpen = useDeferredValue(true, false);
+  const isOpen = useAfterPaint(true, false);
   const row = useMemo(() => isOpen && shelfRow(books, shelfId), [books, isOpen, shelfId]);
 
   return (

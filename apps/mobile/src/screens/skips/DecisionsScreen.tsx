@@ -1,6 +1,6 @@
 import { space } from '@bookbox/design';
 import { decisionBoard, type BoxState } from '@bookbox/rules';
-import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FilterChip } from '../../components/FilterChip';
@@ -18,7 +18,8 @@ import { MonthSummary } from '../../features/decisions/MonthSummary';
 import { NothingToDecide } from '../../features/decisions/NothingToDecide';
 import { CycleSheet, type CycleKey } from '../../features/skips/CycleSheet';
 import { MissedCard } from '../../features/skips/MissedCard';
-import { useBoxes } from '../../features/skips/useBoxes';
+import { useTrailingBoxes } from '../../features/skips/useBoxes';
+import { useAfterPaint } from '../../state/afterPaint';
 import { useClock } from '../../state/clock';
 
 const keyOf = (row: DecisionRow): string => row.key;
@@ -36,7 +37,8 @@ const DecisionsPage = memo(function DecisionsPage({
   const board = useMemo(() => decisionBoard(boxes, clock), [boxes, clock]);
   const missed = board.missed.length;
   const filter = chosen === 'missed' && missed === 0 ? 'all' : chosen;
-  const rows = useMemo(() => decisionRows(board, filter), [board, filter]);
+  const listed = useAfterPaint(filter);
+  const rows = useMemo(() => decisionRows(board, listed), [board, listed]);
 
   const renderRow = useCallback(
     ({ item }: { item: DecisionRow }): ReactElement => {
@@ -57,6 +59,8 @@ const DecisionsPage = memo(function DecisionsPage({
     },
     [t],
   );
+
+  const empty = useMemo(() => <NothingToDecide boxes={boxes} />, [boxes]);
 
   const chip = (name: DecisionFilter, label: string, count: number): ReactElement => (
     <FilterChip
@@ -89,7 +93,7 @@ const DecisionsPage = memo(function DecisionsPage({
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
-        ListEmptyComponent={<NothingToDecide boxes={boxes} />}
+        ListEmptyComponent={empty}
       />
       {opened && <CycleSheet cycle={opened} onClose={() => setOpened(undefined)} />}
     </ScreenPage>
@@ -98,7 +102,7 @@ const DecisionsPage = memo(function DecisionsPage({
 
 /** A tapped choice is painted first, by itself. The totals and counters follow. */
 export function DecisionsScreen(): ReactElement {
-  return <DecisionsPage boxes={useDeferredValue(useBoxes())} />;
+  return <DecisionsPage boxes={useTrailingBoxes()} />;
 }
 
 const styles = StyleSheet.create({

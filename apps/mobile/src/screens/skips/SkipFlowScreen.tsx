@@ -4,14 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GonePage } from '../../components/GonePage';
 import { SkipSteps } from '../../features/skipFlow/SkipSteps';
-import { useBox } from '../../features/skips/useBoxes';
+import { useTrailingBoxes } from '../../features/skips/useBoxes';
 
 export function SkipFlowScreen({
   route,
 }: StaticScreenProps<{ id: string; month: string }>): ReactElement {
   const { t } = useTranslation('skips');
   const { id, month } = route.params;
-  const box = useBox(id);
+  // A recorded skip leaves this screen, which need not be drawn again first.
+  const box = useTrailingBoxes().find(({ subscription }) => subscription.id === id);
   const cycle = box && cycleIn(box, month);
   return box && cycle ? (
     <SkipSteps key={id + month} box={box} cycle={cycle} />

@@ -12,6 +12,11 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-keychain', () => require('./keychain'));
 jest.mock('../../../src/platform/notifier', () => require('./notifier'));
+// Nothing is painted here, so a screen is whole as soon as it has rendered.
+jest.mock('../../../src/state/afterPaint', () => ({
+  afterPaint: (work) => void work(),
+  useAfterPaint: require('react').useDeferredValue,
+}));
 jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
 jest.mock('book-page', () => ({ html: '<!doctype html>' }), { virtual: true });
 jest.mock('react-native-blob-util', () => ({ fs: require('./blobUtil').fs }));

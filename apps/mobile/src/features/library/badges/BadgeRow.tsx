@@ -3,20 +3,21 @@ import { BADGE_KINDS, type BadgeKind, hasBadge } from '@bookbox/rules';
 import type { Badges } from '@bookbox/schemas';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Txt } from '../../../components/Txt';
+import { PlainView } from '../../../platform/plainViews';
 import { badgeLabel, spokenBadges } from './badgeLabels';
 import { BADGE_LOOKS } from './badgeLooks';
 
 const BadgePill = memo(function BadgePill({ kind, label }: { kind: BadgeKind; label: string }) {
   const { icon: Icon, colour } = BADGE_LOOKS[kind];
   return (
-    <View style={[styles.pill, { backgroundColor: colour }]} testID={`badge-${kind}`}>
+    <PlainView style={[styles.pill, { backgroundColor: colour }]} testID={`badge-${kind}`}>
       <Icon size={12} color={badgeColours.ink} strokeWidth={2.25} style={styles.icon} aria-hidden />
       <Txt type="tiny" numberOfLines={2} style={styles.word}>
         {label}
       </Txt>
-    </View>
+    </PlainView>
   );
 });
 
@@ -26,11 +27,11 @@ export function BadgeRow({ badges }: { badges: Badges }): ReactElement | null {
   const kinds = BADGE_KINDS.filter((kind) => hasBadge(badges, kind));
   if (kinds.length === 0) return null;
   return (
-    <View accessible role="img" aria-label={spokenBadges(badges, t)} style={styles.row}>
+    <PlainView accessible role="img" aria-label={spokenBadges(badges, t)} style={styles.row}>
       {kinds.map((kind) => (
         <BadgePill key={kind} kind={kind} label={badgeLabel(badges, kind, t)} />
       ))}
-    </View>
+    </PlainView>
   );
 }
 

@@ -47,6 +47,7 @@ export function BadgeSwitch({ kind, on, detail, onPress }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   tile: {
+    position: 'relative',
     flexGrow: 1,
     flexBasis: 0,
     minWidth: 88,

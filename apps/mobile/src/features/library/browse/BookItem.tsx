@@ -4,10 +4,11 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Glyph } from '../../../components/Glyph';
 import { Touch } from '../../../components/Touch';
 import { Txt } from '../../../components/Txt';
+import { PlainView } from '../../../platform/plainViews';
 import { themed } from '../../../theme/palette';
 import { BadgeRow } from '../badges/BadgeRow';
 import { titleLabel } from '../bookLabels';
@@ -54,8 +55,8 @@ export const BookItem = memo(function BookItem({
       ]}
     >
       {isTile ? (
-        <View style={styles.tile}>
-          <View style={styles.words}>
+        <PlainView style={styles.tile}>
+          <PlainView style={styles.words}>
             <Txt type="smallStrong" numberOfLines={1}>
               {title}
             </Txt>
@@ -65,22 +66,22 @@ export const BookItem = memo(function BookItem({
             <Txt type="caption" numberOfLines={1}>
               {[edition.boxName, note].filter(Boolean).join(' · ')}
             </Txt>
-          </View>
+          </PlainView>
           <CopyCover book={book}>
             <BadgeRow badges={copy} />
           </CopyCover>
-        </View>
+        </PlainView>
       ) : (
         <BookLine book={book} note={note} />
       )}
       {selected !== undefined && (
-        <View style={[styles.mark, selected && styles.marked]}>
+        <PlainView style={[styles.mark, selected && styles.marked]}>
           <Glyph
             icon={selected ? CircleCheck : Circle}
             ink={selected ? 'onFill' : 'faint'}
             size={24}
           />
-        </View>
+        </PlainView>
       )}
     </Touch>
   );
@@ -88,7 +89,13 @@ export const BookItem = memo(function BookItem({
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    item: { flexGrow: 1, marginBottom: 2, padding: ITEM_INSET, borderRadius: corners.card },
+    item: {
+      position: 'relative',
+      flexGrow: 1,
+      marginBottom: 2,
+      padding: ITEM_INSET,
+      borderRadius: corners.card,
+    },
     selected: { backgroundColor: palette.accent.wash },
     besideMark: { paddingRight: space.xxl + space.md },
     // The cover is drawn first, but a screen reader says the title before the badges on it.

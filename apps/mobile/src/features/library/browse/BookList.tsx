@@ -8,12 +8,13 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Blank } from '../../../components/Blank';
 import { PageList } from '../../../components/PageList';
 import { BookItem, ITEM_INSET } from './BookItem';
-import { useBookFilter, useBookView } from './browseState';
+import { useBookFilter } from './browseState';
 import { FilterChips } from './FilterChips';
 import { LibraryLinks } from './LibraryLinks';
 import type { ShownBooks } from './useShownBooks';
 
 interface Props {
+  isGrid: boolean;
   shown: ShownBooks;
   selection: ReadonlySet<string> | undefined;
   onPress(copyId: string): void;
@@ -28,6 +29,7 @@ const MOST_COLUMNS = 4;
 const placeOf = (_book: Book, index: number): string => String(index);
 
 export const BookList = memo(function BookList({
+  isGrid,
   shown,
   selection,
   onPress,
@@ -35,9 +37,9 @@ export const BookList = memo(function BookList({
   onSelect,
 }: Props): ReactElement {
   const { t } = useTranslation('library');
-  const { isGrid, order } = useBookView();
   const {
     books,
+    order,
     filter: { search, badges, shelfId, seriesId },
   } = shown;
   const { width } = useWindowDimensions();

@@ -17,6 +17,7 @@ import { FilterChip } from '../../../components/FilterChip';
 import { Inline } from '../../../components/Flex';
 import { Part } from '../../../components/Part';
 import { Sheet } from '../../../components/Sheet';
+import { useBusy } from '../../../components/useBusy';
 import { showToast } from '../../../state/toasts';
 import { EdgeKindChoice, SignedKindChoice } from '../badges/BadgeKinds';
 import { BadgeSwitch } from '../badges/BadgeSwitch';
@@ -32,7 +33,6 @@ export function BulkSheet({
 }): ReactElement {
   const { t } = useTranslation(['library', 'common']);
   const [edit, setEdit] = useState<BulkEdit>({});
-  const [isSaving, setSaving] = useState(false);
   const choose = <Name extends keyof BulkEdit>(name: Name, values: BulkEdit[Name]): void =>
     setEdit((now) => ({ ...now, [name]: { ...now[name], ...values } }));
 
@@ -43,8 +43,7 @@ export function BulkSheet({
     return edited.every((copy) => copy[name] === first) ? first : null;
   };
 
-  async function save(): Promise<void> {
-    setSaving(true);
+  const save = useBusy(async () => {
     const { changes, undo } = bulkEditChanges(copies, edit);
     if (changes.length > 0 && (await saveChanges(changes))) {
       showToast({
@@ -53,15 +52,13 @@ export function BulkSheet({
       });
     }
     onClose();
-  }
+  });
 
   return (
     <Sheet
       title={t('select.sheet', { count: copies.length })}
       onClose={onClose}
-      footer={
-        <Action kind="main" label={t('common:save')} busy={isSaving} onPress={() => void save()} />
-      }
+      footer={<Action kind="main" label={t('common:save')} {...save} />}
     >
       <Inline wrap>
         {BADGE_KINDS.map((kind) => {

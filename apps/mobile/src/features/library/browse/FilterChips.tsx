@@ -9,28 +9,29 @@ import { useBookFilter } from './browseState';
 import { GroupChip } from './GroupChip';
 import type { ShownBooks } from './useShownBooks';
 
-const BadgeChip = memo(function BadgeChip({
-  kind,
-  ...chip
-}: {
-  kind: BadgeKind;
-  on: boolean;
-  count: number;
-}) {
+const BadgeChip = memo(function BadgeChip({ kind, count }: { kind: BadgeKind; count: number }) {
   const { t } = useTranslation('library');
+  const on = useBookFilter(({ badges }) => badges.includes(kind));
   const { icon, tone } = BADGE_LOOKS[kind];
   const toggle = (): void =>
     useBookFilter.setState(({ badges }) => ({
-      badges: chip.on ? badges.filter((other) => other !== kind) : [...badges, kind],
+      badges: on ? badges.filter((other) => other !== kind) : [...badges, kind],
     }));
   return (
-    <FilterChip {...chip} label={t(`badges.${kind}`)} icon={icon} tone={tone} onPress={toggle} />
+    <FilterChip
+      on={on}
+      count={count}
+      label={t(`badges.${kind}`)}
+      icon={icon}
+      tone={tone}
+      onPress={toggle}
+    />
   );
 });
 
 /** Badges, a shelf and a series, which narrow the list together. */
 export function FilterChips({ shown }: { shown: ShownBooks }): ReactElement {
-  const { badges, shelfId, seriesId } = shown.filter;
+  const { shelfId, seriesId } = shown.filter;
   const groups = (
     <>
       <GroupChip kind="shelves" value={shelfId} />
@@ -50,12 +51,7 @@ export function FilterChips({ shown }: { shown: ShownBooks }): ReactElement {
     >
       {isGrouped && groups}
       {BADGE_KINDS.map((kind) => (
-        <BadgeChip
-          key={kind}
-          kind={kind}
-          count={shown.badgeCounts[kind]}
-          on={badges.includes(kind)}
-        />
+        <BadgeChip key={kind} kind={kind} count={shown.badgeCounts[kind]} />
       ))}
       {!isGrouped && groups}
     </ScrollView>

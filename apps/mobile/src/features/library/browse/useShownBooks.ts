@@ -1,17 +1,20 @@
 import {
   type Book,
   type BookFilter,
+  type BookOrder,
   filterBooks,
   type FilteredBooks,
   prepareSearch,
   sortBooks,
 } from '@bookbox/rules';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useRecordMap } from '../../../api/records';
+import { useAfterPaint } from '../../../state/afterPaint';
 import { useBookFilter, useBookView } from './browseState';
 
 export interface ShownBooks extends FilteredBooks {
   filter: BookFilter;
+  order: BookOrder;
 }
 
 const PREPARED_AT_ONCE = 500;
@@ -31,20 +34,24 @@ function usePreparedSearch(books: readonly Book[]): void {
 
 /** The books that pass the filter, in order. A shelf or series that is gone filters nothing. */
 export function useShownBooks(all: readonly Book[]): ShownBooks {
-  // A keystroke is drawn first, and the list follows unless another one overtakes it.
-  const search = useDeferredValue(useBookFilter((filter) => filter.search));
-  const chosen = useBookFilter();
-  const { badges } = chosen;
+  // A keystroke or a chip is drawn first, and the list follows unless another one overtakes it.
+  const chosen = useAfterPaint(useBookFilter());
+  const { search, badges } = chosen;
   const shelves = useRecordMap('shelves');
   const series = useRecordMap('series');
   const shelfId = shelves.get(chosen.shelfId ?? '')?.id ?? null;
   const seriesId = series.get(chosen.seriesId ?? '')?.id ?? null;
-  const order = useBookView((view) => view.order);
+  const order = useAfterPaint(useBookView((view) => view.order));
   const sorted = useMemo(() => sortBooks(all, order), [all, order]);
   usePreparedSearch(all);
   return useMemo(() => {
     const filter = { search, badges, shelfId, seriesId };
     const found = filterBooks(sorted, filter, series);
-    return { ...found, filter, books: seriesId ? sortBooks(found.books, 'series') : found.books };
-  }, [sorted, search, badges, shelfId, seriesId, series]);
+    return {
+      ...found,
+      filter,
+      order,
+      books: seriesId ? sortBooks(found.books, 'series') : found.books,
+    };
+  }, [sorted, order, search, badges, shelfId, seriesId, series]);
 }

@@ -1,6 +1,6 @@
-import type { Book, BookQuery } from '@bookbox/rules';
+import type { Book } from '@bookbox/rules';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Part } from '../../../components/Part';
 import { Touch } from '../../../components/Touch';
@@ -9,13 +9,11 @@ import { matchNote } from '../DuplicateWarning';
 import { useDuplicates } from '../useBooks';
 
 const MOST_LISTED = 12;
-const NOTHING = {};
 
 export function OtherCopies({ book }: { book: Book }): ReactElement | null {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
-  // Looked for after the copy itself has been drawn.
-  const matches = useDuplicates(useDeferredValue<BookQuery>(book.edition, NOTHING), book.copy.id);
+  const matches = useDuplicates(book.edition, book.copy.id);
   if (matches.length === 0) return null;
   return (
     <Part title={t('copy.otherCopies')}>

@@ -1,0 +1,30 @@
+// react-native-web's View, Text and Pressable each set up measuring, gestures and a paint layer.
+// These are its bare elements, with the base styles in assets/web.css.
+import type { ReactNode } from 'react';
+import { Pressable, unstable_createElement as element } from 'react-native-web';
+import type { PlainButtonProps, PlainTextProps, PlainViewProps } from './plainViews.types';
+
+const cssClass = (name: string): object => ({ $$css: true, [name]: name });
+const VIEW = cssClass('plain-view');
+const TEXT = cssClass('plain-text');
+const ONE_LINE = cssClass('one-line');
+const LINES = cssClass('some-lines');
+const BUTTON = cssClass('plain-button');
+
+export function PlainView({ accessible, style, ...rest }: PlainViewProps): ReactNode {
+  return element('div', { ...rest, style: [VIEW, style] });
+}
+
+export function PlainText(props: PlainTextProps): ReactNode {
+  const { adjustsFontSizeToFit, maxFontSizeMultiplier, selectable, numberOfLines, ...rest } = props;
+  const cut =
+    numberOfLines && (numberOfLines > 1 ? [LINES, { WebkitLineClamp: numberOfLines }] : ONE_LINE);
+  return element('span', { ...rest, style: [TEXT, cut || null, props.style] });
+}
+
+export function PlainButton(props: PlainButtonProps): ReactNode {
+  const { onPress, onLongPress, style, ...rest } = props;
+  // A browser has no event for a long press.
+  if (onLongPress) return <Pressable {...props} style={[BUTTON, style]} />;
+  return element('button', { ...rest, onClick: onPress, style: [VIEW, BUTTON, style] });
+}
