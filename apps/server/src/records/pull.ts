@@ -2,23 +2,53 @@ import type { Account } from '@bookbox/schemas';
 import { randomBytes } from 'node:crypto';
 import type { Services } from '../services';
 
-/** In characters. Small enough to arrive in time on a poor connection. */
-const PAGE_LENGTH = 1_000_000;
+/** Small enough to arrive in time on a poor connection. */
+const PAGE_BYTES = 1_000_000;
+const PAGE_ROWS = 4000;
 
-/** Returns a `ChangePage` as JSON text, joined from the stored text of its rows. */
-export type PullHandler = (account: Account, time: number, cursor: string | undefined) => string;
+/** Returns a `ChangePage` as JSON. SQLite joins the stored rows, so none becomes a string here. */
+export type PullHandler = (
+  account: Account,
+  time: number,
+  cursor: string | undefined,
+) => Buffer<ArrayBuffer>;
 
-function byKind(groups: Map<string, string[]>): string {
-  return `{${[...groups].map(([kind, items]) => `"${kind}":[${items.join(',')}]`).join(',')}}`;
+interface Range {
+  owner: string;
+  seq: number;
+  rows: number;
+}
+
+interface Extent {
+  count: number;
+  bytes: number;
+  last: number | null;
+}
+
+interface Group {
+  kind: string;
+  isDeleted: number;
+  items: Buffer;
+}
+
+function byKind(groups: Group[]): (string | Buffer)[] {
+  return groups.flatMap(({ kind, items }, at) => [`${at ? ',' : ''}"${kind}":[`, items, ']']);
 }
 
 export function createPullHandler({ db: { $client: sqlite } }: Services): PullHandler {
-  const since = 'select seq, kind, id, body from records where seq > @seq and owner';
-  const changed = sqlite
-    .prepare<unknown[], [seq: number, kind: string, id: string, body: string | null]>(
-      `${since} = @owner union all ${since} is null order by seq`,
-    )
-    .raw();
+  const changed = (columns: string): string => {
+    const since = `select seq, ${columns} from records where seq > @seq and owner`;
+    return `(${since} = @owner union all ${since} is null order by seq limit +@rows)`;
+  };
+  const extentOf = sqlite.prepare<Range, Extent>(
+    `select count(*) as count, total(bytes) as bytes, max(seq) as last
+     from ${changed('octet_length(body) as bytes')}`,
+  );
+  const groupsOf = sqlite.prepare<Range, Group>(
+    `select kind, body is null as isDeleted,
+       cast(group_concat(coalesce(body, json_quote(id))) as blob) as items
+     from ${changed('kind, id, body')} group by kind, isDeleted`,
+  );
   const lastSeq = "(select coalesce(max(seq), 0) from sqlite_sequence where name = 'records')";
   const endOfRun = sqlite
     .prepare<unknown[], number>(`select coalesce(last_seq, ${lastSeq}) from runs where id = ?`)
@@ -30,31 +60,33 @@ export function createPullHandler({ db: { $client: sqlite } }: Services): PullHa
     sqlite.prepare('insert into runs (id) values (?)').run(randomBytes(8).toString('hex'));
   })();
 
+  // One transaction, so that an operator command cannot write between the two readings.
+  const readPage = sqlite.transaction(
+    (range: Range): Extent & { more: boolean; groups: Group[] } => {
+      const extent = extentOf.get(range)!;
+      if (extent.bytes > PAGE_BYTES && extent.count > 1) {
+        return readPage({ ...range, rows: Math.floor(extent.count / 2) });
+      }
+      return { ...extent, more: extent.count === range.rows, groups: groupsOf.all(range) };
+    },
+  );
+
   return (account, time, cursor = '') => {
     const [run = '', position] = cursor.split('.');
     // After a restore, the cursor's run is unknown here or ended earlier than the device saw.
     const reset = !(Number(position) <= (endOfRun.get(run) ?? NaN));
-    const [records, deleted] = [new Map<string, string[]>(), new Map<string, string[]>()];
-    let [seq, length, more] = [reset ? 0 : Number(position), 0, false];
-
-    for (const [rowSeq, kind, id, body] of changed.iterate({ owner: account.id, seq })) {
-      more = length >= PAGE_LENGTH;
-      if (more) break;
-      const groups = body === null ? deleted : records;
-      const text = body ?? JSON.stringify(id);
-      const group = groups.get(kind) ?? [];
-      groups.set(kind, group);
-      group.push(text);
-      seq = rowSeq;
-      length += text.length;
-    }
-    const head = JSON.stringify({
-      cursor: `${presentRun.get()}.${seq}`,
-      more,
-      reset,
-      time,
-      account,
-    });
-    return `${head.slice(0, -1)},"records":${byKind(records)},"deleted":${byKind(deleted)}}`;
+    const seq = reset ? 0 : Number(position);
+    const { last, more, groups } = readPage({ owner: account.id, seq, rows: PAGE_ROWS });
+    const head = { cursor: `${presentRun.get()}.${last ?? seq}`, more, reset, time, account };
+    const parts = [
+      `${JSON.stringify(head).slice(0, -1)},"records":{`,
+      ...byKind(groups.filter(({ isDeleted }) => !isDeleted)),
+      '},"deleted":{',
+      ...byKind(groups.filter(({ isDeleted }) => isDeleted)),
+      '}}',
+    ];
+    return Buffer.concat(
+      parts.map((part) => (typeof part === 'string' ? Buffer.from(part) : part)),
+    );
   };
 }
