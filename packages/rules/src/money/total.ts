@@ -60,19 +60,22 @@ export interface DecidedCost {
 export type Outcome = 'spent' | 'saved' | 'undecided';
 export type Split = Record<Outcome, Total>;
 
-const OUTCOMES: Record<Decision, Outcome | null> = {
-  keep: 'spent',
-  sell: 'spent',
-  skip: 'saved',
-  undecided: 'undecided',
-  not_shipped: null,
-};
-
-export function costsWith(outcome: Outcome, cycles: readonly DecidedCost[]): Priced[] {
-  return cycles.filter(({ decision }) => OUTCOMES[decision] === outcome).map(({ cost }) => cost);
+/** A box that was never shipped is in none of them. */
+export function costsByOutcome(cycles: readonly DecidedCost[]): Record<Outcome, Priced[]> {
+  const costs: Record<Outcome, Priced[]> = { spent: [], saved: [], undecided: [] };
+  for (const { decision, cost } of cycles) {
+    if (decision === 'keep' || decision === 'sell') costs.spent.push(cost);
+    else if (decision === 'skip') costs.saved.push(cost);
+    else if (decision === 'undecided') costs.undecided.push(cost);
+  }
+  return costs;
 }
 
 export function splitByDecision(cycles: readonly DecidedCost[], settings: MoneySettings): Split {
-  const total = (outcome: Outcome): Total => totalOf(costsWith(outcome, cycles), settings);
-  return { spent: total('spent'), saved: total('saved'), undecided: total('undecided') };
+  const { spent, saved, undecided } = costsByOutcome(cycles);
+  return {
+    spent: totalOf(spent, settings),
+    saved: totalOf(saved, settings),
+    undecided: totalOf(undecided, settings),
+  };
 }

@@ -32,7 +32,7 @@ export interface ReminderInput {
 export interface ReminderPlan {
   /** Soonest first. */
   reminders: Reminder[];
-  /** The subjects that still matter, whether or not a reminder of them is yet to come. */
+  /** The near subjects that still matter, whether or not a reminder of them is yet to come. */
   subjects: ReadonlySet<string>;
 }
 
@@ -73,16 +73,15 @@ function nearest(deadlines: readonly BoxCycle[], now: number): BoxCycle[] {
       ({ box, cycle }) =>
         box.subscription.offsets.length > 0 && cycle.closesAt > now + LONGEST_NOTICE_MS,
     )
-    .map(({ cycle }) => cycle.closesAt)
-    .sort((a, b) => a - b);
-  const horizon = (sureToRemind[MOST_SCHEDULED] ?? Infinity) + LONGEST_NOTICE_MS;
+    .map(({ cycle }) => cycle.closesAt);
+  const horizon = (new Float64Array(sureToRemind).sort()[MOST_SCHEDULED] ?? Infinity) + LONGEST_NOTICE_MS;
   return deadlines.filter(({ cycle }) => cycle.closesAt <= horizon);
 }
 
 /** Every notification that the device should hold. */
 export function planReminders(input: ReminderInput, clock: Clock): ReminderPlan {
-  const deadlines = undecidedDeadlines(input.boxes, clock.now);
-  const forDeadlines = nearest(deadlines, clock.now).flatMap((deadline) => {
+  const deadlines = nearest(undecidedDeadlines(input.boxes, clock.now), clock.now);
+  const forDeadlines = deadlines.flatMap((deadline) => {
     const { offsets } = deadline.box.subscription;
     const subject = cycleSubject(deadline);
     return reminderTimes(deadline.cycle, offsets, input.hour, clock).map(

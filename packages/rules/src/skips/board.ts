@@ -110,7 +110,8 @@ export function decisionBoard(boxes: readonly BoxState[], clock: Clock): Decisio
     months: [...new Set(listed.map(({ cycle }) => cycle.month))].map((month) => {
       const all = cyclesIn(boxes, month);
       const inMonth = listed.filter(({ cycle }) => cycle.month === month);
-      const unlisted = all.filter(({ box }) => !inMonth.some((item) => item.box === box));
+      const isListed = new Set(inMonth.map(({ box }) => box));
+      const unlisted = all.filter(({ box }) => !isListed.has(box));
       return { month, listed: inMonth, all, unlisted };
     }),
     missed: boxes

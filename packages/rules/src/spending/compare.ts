@@ -1,7 +1,7 @@
 import type { Copy, Edition, Measure, Review, Subscription } from '@bookbox/schemas';
 import { isSameBox, perRecord, type Book } from '../library';
 import {
-  costsWith,
+  costsByOutcome,
   divideTotal,
   splitByDecision,
   totalOf,
@@ -71,7 +71,8 @@ export function boxFigures(
   const copies = copiesByBox(records.books)
     .filter(({ edition }) => isSameBox(source, edition))
     .flatMap((group) => group.copies);
-  const paidBoxes = costsWith('spent', cycles).length;
+  const costs = costsByOutcome(cycles);
+  const paidBoxes = costs.spent.length;
   const books = Math.max(copies.length, paidBoxes);
   const monthsEach = CADENCE_MONTHS[subscription.cadence];
   const months = decided.length * monthsEach;
@@ -86,7 +87,7 @@ export function boxFigures(
     books,
     costPerBook: paidBoxes > 0 ? divideTotal(spent, books) : null,
     decided: decided.length,
-    skips: costsWith('saved', cycles).length,
+    skips: costs.saved.length,
     owned: copies.length,
     read: copies.filter(({ read }) => read).length,
   };

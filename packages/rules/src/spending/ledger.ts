@@ -1,6 +1,6 @@
 import type { Priced, Subscription } from '@bookbox/schemas';
 import {
-  costsWith,
+  costsByOutcome,
   splitByDecision,
   totalOf,
   type MoneySettings,
@@ -62,7 +62,7 @@ export function spendingIn(period: string, ledger: Ledger, settings: MoneySettin
   const charges = pages.flatMap((page) => page.preorders);
   const preorderCosts = charges.map(({ cost }) => cost);
   return {
-    spent: totalOf([...costsWith('spent', cycles), ...preorderCosts], settings),
+    spent: totalOf([...costsByOutcome(cycles).spent, ...preorderCosts], settings),
     boxes: splitByDecision(cycles, settings),
     preorders: totalOf(preorderCosts, settings),
     cycles,

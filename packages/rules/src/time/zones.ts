@@ -1,6 +1,6 @@
 // The zone rules ship with the app, so Hermes, browsers and Node give the same instants.
 import moment from 'moment-timezone';
-import { addDays, HOUR_MS, utcDate, utcMidnight } from './calendar';
+import { addDays, dayOf, HOUR_MS, monthIndex, utcDate, utcMidnight } from './calendar';
 
 const MINUTE_MS = 60_000;
 
@@ -42,13 +42,15 @@ export function instantAt(date: string, zone: string, hour = 0, minute = 0): num
   return wall + zoneNamed(zone).parse(wall) * MINUTE_MS;
 }
 
-const dayEnds = new Map<string, Map<string, number>>();
+const dayEnds = new Map<string, Map<number, number>>();
 
 /** The midnight that ends a date. Remembered, because every cycle of every box asks for one. */
 export function endOfDay(date: string, zone: string): number {
   let ends = dayEnds.get(zone);
   if (!ends) dayEnds.set(zone, (ends = new Map()));
-  let end = ends.get(date);
-  if (end === undefined) ends.set(date, (end = instantAt(addDays(date, 1), zone)));
+  // A number is found faster than newly built text, which has to be hashed.
+  const day = monthIndex(date) * 32 + dayOf(date);
+  let end = ends.get(day);
+  if (end === undefined) ends.set(day, (end = instantAt(addDays(date, 1), zone)));
   return end;
 }
