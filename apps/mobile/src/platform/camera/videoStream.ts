@@ -1,5 +1,7 @@
-import { luminanceFromRgba, type PixelRect, type Pixels } from '@bookbox/imaging';
-import { bitmapPixels } from '../photos/pixelWork.web';
+import type { PixelRect, Pixels } from '@bookbox/imaging';
+import { transfer } from 'comlink';
+import { pixelWorker } from '../photos/pixelWork.web';
+import type { Picture } from '../photos/pixelWorker.web';
 import { frameCrop, WHOLE_VIEW } from './frameCrop';
 import type { CameraProblem, FrameRequest, ViewRegion } from './types';
 
@@ -39,9 +41,21 @@ function shownPart(video: HTMLVideoElement, region: ViewRegion): PixelRect {
   );
 }
 
+/**
+ * The present picture, to be moved to the worker. A VideoFrame leaves even its colour conversion
+ * to the worker, but some browsers have none, or give it without the camera's turn.
+ */
+async function grab(video: HTMLVideoElement): Promise<Picture> {
+  const frame = 'VideoFrame' in window ? new VideoFrame(video) : undefined;
+  if (frame?.displayWidth === video.videoWidth) return transfer(frame, [frame]);
+  frame?.close();
+  const bitmap = await createImageBitmap(video);
+  return transfer(bitmap, [bitmap]);
+}
+
 export async function takeStill(video: HTMLVideoElement): Promise<Pixels> {
-  const { x, y, width, height } = shownPart(video, WHOLE_VIEW);
-  return bitmapPixels(await createImageBitmap(video, x, y, width, height));
+  const part = shownPart(video, WHOLE_VIEW);
+  return pixelWorker().pixelsOf(await grab(video), part);
 }
 
 /** Hands over each new video frame that arrives after the rest, until stopped. */
@@ -49,18 +63,13 @@ export function pumpFrames(
   video: HTMLVideoElement,
   currentRequest: () => FrameRequest | undefined,
 ): () => void {
-  const canvas = document.createElement('canvas');
-  const context = canvas.getContext('2d', { willReadFrequently: true })!;
   let dueAt = 0;
+  let isStopped = false;
 
-  const take = async (request: FrameRequest): Promise<void> => {
-    const { x, y, width, height } = shownPart(video, request.region);
-    const scale = Math.min(1, request.maxSide / Math.max(width, height));
-    canvas.width = Math.ceil(width * scale);
-    canvas.height = Math.ceil(height * scale);
-    context.drawImage(video, x, y, width, height, 0, 0, canvas.width, canvas.height);
-    const { data } = context.getImageData(0, 0, canvas.width, canvas.height);
-    await request.onFrame(luminanceFromRgba(data, canvas.width, canvas.height));
+  const take = async ({ region, maxSide }: FrameRequest): Promise<void> => {
+    const part = shownPart(video, region);
+    const image = await pixelWorker().luminanceOf(await grab(video), part, maxSide);
+    if (!isStopped) await currentRequest()?.onFrame(image);
   };
 
   const onVideoFrame = (): void => {
@@ -71,5 +80,8 @@ export function pumpFrames(
     void take(request).finally(() => (dueAt = performance.now() + request.restMs));
   };
   let handle = video.requestVideoFrameCallback(onVideoFrame);
-  return () => video.cancelVideoFrameCallback(handle);
+  return () => {
+    isStopped = true;
+    video.cancelVideoFrameCallback(handle);
+  };
 }

@@ -3,6 +3,7 @@ import { type Remote, transfer, wrap } from 'comlink';
 import type { PixelTasks } from './pixelWorker.web';
 // Inline, so that it starts without the network.
 import PixelWorker from './pixelWorker.web?worker&inline';
+import { wholeOf } from './sizes';
 import type { PixelWork } from './types';
 
 let started: Remote<PixelTasks> | undefined;
@@ -12,7 +13,7 @@ export function pixelWorker(): Remote<PixelTasks> {
 }
 
 export function bitmapPixels(bitmap: ImageBitmap): Promise<Pixels> {
-  return pixelWorker().pixelsOf(transfer(bitmap, [bitmap]));
+  return pixelWorker().pixelsOf(transfer(bitmap, [bitmap]), wholeOf(bitmap));
 }
 
 export const pixelWork: PixelWork = {

@@ -1,3 +1,5 @@
+import type { PixelRect } from '@bookbox/imaging';
+
 interface Size {
   width: number;
   height: number;
@@ -10,4 +12,8 @@ export function shrunkTo({ width, height }: Size, longSide: number): Size {
     width: Math.max(1, Math.round(width * scale)),
     height: Math.max(1, Math.round(height * scale)),
   };
+}
+
+export function wholeOf({ width, height }: Size): PixelRect {
+  return { x: 0, y: 0, width, height };
 }

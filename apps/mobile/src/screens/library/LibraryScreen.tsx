@@ -29,6 +29,9 @@ export function LibraryScreen(): ReactElement {
   const shown = useShownBooks(listed);
   const isGrid = useAfterPaint(useBookView((view) => view.isGrid));
   const selection = useSelection();
+  // Entering or leaving redraws every book, so it follows the bar. A tick is drawn at once.
+  const last = useAfterPaint(selection.ids);
+  const ticked = (last && selection.ids) ?? last;
   const open = useCallback((id: string) => navigation.navigate('Copy', { id }), [navigation]);
 
   if (all.length === 0) {
@@ -63,8 +66,8 @@ export function LibraryScreen(): ReactElement {
         <BookList
           isGrid={isGrid}
           shown={shown}
-          selection={selection.ids}
-          onPress={selection.ids ? selection.toggle : open}
+          selection={ticked}
+          onPress={ticked ? selection.toggle : open}
           onLongPress={selection.toggle}
           onSelect={selection.start}
         />
