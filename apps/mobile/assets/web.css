@@ -75,7 +75,6 @@ div[aria-hidden='true']:has(main) {
 }
 :where(.plain-button) {
   touch-action: manipulation;
-  /* A click would leave a caret here, which the browser then seeks through every hidden screen. */
   -webkit-user-select: none;
   user-select: none;
 }

@@ -22,9 +22,17 @@ export function PlainText(props: PlainTextProps): ReactNode {
   return element('span', { ...rest, style: [TEXT, cut || null, props.style] });
 }
 
+/** The browser seeks a caret that was left behind through every hidden screen, at each frame. */
+const dropCaret = (): void => getSelection()?.empty();
+
 export function PlainButton(props: PlainButtonProps): ReactNode {
   const { onPress, onLongPress, style, ...rest } = props;
   // A browser has no event for a long press.
-  if (onLongPress) return <Pressable {...props} style={[BUTTON, style]} />;
-  return element('button', { ...rest, onClick: onPress, style: [VIEW, BUTTON, style] });
+  if (onLongPress) return <Pressable {...props} onFocus={dropCaret} style={[BUTTON, style]} />;
+  return element('button', {
+    ...rest,
+    onClick: onPress,
+    onFocus: dropCaret,
+    style: [VIEW, BUTTON, style],
+  });
 }

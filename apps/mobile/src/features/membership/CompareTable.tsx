@@ -1,6 +1,6 @@
 import { space } from '@bookbox/design';
 import { boxFigures, type BoxState } from '@bookbox/rules';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useRecordMap, useSettings } from '../../api/records';
@@ -15,7 +15,11 @@ import { COMPARE_ROWS, compareCells } from './compareRows';
 const LEAST_COLUMN = 86;
 
 /** Each row's name sits above its cells, which leaves a phone's width to four boxes. */
-export function CompareTable({ boxes }: { boxes: readonly BoxState[] }): ReactElement {
+export const CompareTable = memo(function CompareTable({
+  boxes,
+}: {
+  boxes: readonly BoxState[];
+}): ReactElement {
   const { t } = useTranslation('membership');
   const styles = useStyles();
   const [books, reviews, settings] = [useBooks(), useRecordMap('reviews'), useSettings()];
@@ -91,7 +95,7 @@ export function CompareTable({ boxes }: { boxes: readonly BoxState[] }): ReactEl
       </ScrollView>
     </Panel>
   );
-}
+});
 
 const useStyles = themed((palette) =>
   StyleSheet.create({

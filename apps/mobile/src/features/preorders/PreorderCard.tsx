@@ -15,6 +15,7 @@ import { Txt } from '../../components/Txt';
 import { dateLabel } from '../../locales/dates';
 import { BookCover } from '../library/BookCover';
 import { BookHeading } from '../library/BookHeading';
+import { useOwnedEditions } from './usePreorders';
 
 const TONES: Record<PreorderStatus, Tone> = {
   wishlist: 'neutral',
@@ -27,8 +28,8 @@ const TONES: Record<PreorderStatus, Tone> = {
 export const PreorderCard = memo(function PreorderCard({
   preorder,
   edition,
-  isOwned,
-}: PreorderEntry & { isOwned: boolean }): ReactElement {
+}: PreorderEntry): ReactElement {
+  const isOwned = useOwnedEditions().has(edition.id);
   const { t } = useTranslation('preorders');
   const navigation = useNavigation();
   const { id, editionId, status, store, orderedAt, expectedAt } = preorder;

@@ -1,10 +1,12 @@
 import { listPreorders, perRecord, type PreorderEntry } from '@bookbox/rules';
-import type { Edition, Preorder } from '@bookbox/schemas';
-import { useMemo } from 'react';
+import type { Copy, Edition, Preorder } from '@bookbox/schemas';
 import { useRecordMap, useRecords } from '../../api/records';
 
 const entriesOf = perRecord((preorders: readonly Preorder[]) =>
   perRecord((editions: ReadonlyMap<string, Edition>) => listPreorders(preorders, editions)),
+);
+const editionsOf = perRecord(
+  (copies: readonly Copy[]) => new Set(copies.map(({ editionId }) => editionId)),
 );
 
 /** Preorders and wishes, each with its edition. */
@@ -14,6 +16,5 @@ export function usePreorders(): readonly PreorderEntry[] {
 
 /** The editions of which the library holds a copy. */
 export function useOwnedEditions(): ReadonlySet<string> {
-  const copies = useRecords('copies');
-  return useMemo(() => new Set(copies.map(({ editionId }) => editionId)), [copies]);
+  return editionsOf(useRecords('copies'));
 }

@@ -10,6 +10,7 @@ import { IconAction } from '../../components/Action';
 import { Txt } from '../../components/Txt';
 import { CameraFeed, type CameraState } from '../../platform/camera';
 import { CameraTrouble } from '../camera/CameraTrouble';
+import { useDuplicateIndex } from '../library/useBooks';
 import { useBarcodeReader } from './useBarcodeReader';
 
 interface Props {
@@ -31,6 +32,8 @@ export function ScanFinder({ onCode, sightings, hasFound, help }: Props): ReactE
     hasTorch: false,
   });
   const [torch, setTorch] = useState(false);
+  // Built while the camera starts, so that the first book read is looked up at once.
+  useDuplicateIndex();
   const reader = useBarcodeReader(onCode, sightings);
   const height = Math.round(useWindowDimensions().height * 0.33);
   const problem = status === 'ready' || status === 'starting' ? null : status;

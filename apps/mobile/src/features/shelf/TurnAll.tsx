@@ -1,20 +1,19 @@
 import type { Book } from '@bookbox/rules';
 import { type Copy, DISPLAYS } from '@bookbox/schemas';
-import { type ReactElement, useState } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Action } from '../../components/Action';
 import { Inline } from '../../components/Flex';
+import { afterPaint } from '../../state/afterPaint';
 import { turnAll } from './shelfEdits';
 
-export function TurnAll({ row }: { row: readonly Book[] }): ReactElement {
+export const TurnAll = memo(function TurnAll({ row }: { row: readonly Book[] }): ReactElement {
   const { t } = useTranslation('shelf');
   const [turning, setTurning] = useState<Copy['display']>();
   const start = (display: Copy['display']): void => {
     setTurning(display);
     // Thousands of edits take a while, so the button shows that it is busy first.
-    requestAnimationFrame(() =>
-      setTimeout(() => void turnAll(row, display).finally(() => setTurning(undefined))),
-    );
+    afterPaint(() => void turnAll(row, display).finally(() => setTurning(undefined)));
   };
   return (
     <Inline wrap>
@@ -30,4 +29,4 @@ export function TurnAll({ row }: { row: readonly Book[] }): ReactElement {
       ))}
     </Inline>
   );
-}
+});

@@ -14,7 +14,7 @@ import { NamedCard } from '../../features/library/NamedCard';
 import { NameSheet } from '../../features/library/NameSheet';
 import { useBooks } from '../../features/library/useBooks';
 
-export function SeriesScreen(): ReactElement {
+function SeriesList(): ReactElement {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const records = useRecords('series');
@@ -23,7 +23,7 @@ export function SeriesScreen(): ReactElement {
   const [editing, setEditing] = useState<Series>();
   const add = { label: t('form.add'), onPress: () => navigation.navigate('CopyForm') };
   return (
-    <ScreenPage fill title={t('series.title')}>
+    <>
       <PageList
         data={progress}
         keyExtractor={({ series }) => series.id}
@@ -60,6 +60,15 @@ export function SeriesScreen(): ReactElement {
       {editing && (
         <NameSheet kind="series" record={editing} onClose={() => setEditing(undefined)} />
       )}
+    </>
+  );
+}
+
+export function SeriesScreen(): ReactElement {
+  const { t } = useTranslation('library');
+  return (
+    <ScreenPage fill title={t('series.title')}>
+      <SeriesList />
     </ScreenPage>
   );
 }

@@ -1,5 +1,5 @@
 import { COMPARED_BOXES, sortByName } from '@bookbox/rules';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MultiChoiceBox } from '../../components/fields/ChoiceBox';
 import { ScreenPage } from '../../components/ScreenPage';
@@ -9,19 +9,34 @@ import { TooFewBoxesPage } from '../../features/membership/TooFewBoxesPage';
 import { UpsellPage } from '../../features/membership/UpsellPage';
 import { useIsMember } from '../../features/membership/useIsMember';
 import { useBoxes } from '../../features/skips/useBoxes';
+import { useAfterPaint } from '../../state/afterPaint';
 
 const { least, most } = COMPARED_BOXES;
 
 export function CompareScreen(): ReactElement {
   const { t } = useTranslation('membership');
   const isMember = useIsMember();
-  const boxes = sortByName(useBoxes().map((box) => ({ ...box.subscription, box })));
+  const states = useBoxes();
+  const boxes = useMemo(
+    () =>
+      sortByName(
+        states.map((box) => ({ id: box.subscription.id, name: box.subscription.name, box })),
+      ),
+    [states],
+  );
   const [picked, setPicked] = useState<string[]>();
   const [tooMany, setTooMany] = useState(false);
+  const compared = useMemo(
+    () =>
+      (picked ? boxes.filter(({ id }) => picked.includes(id)) : boxes.slice(0, least)).map(
+        ({ box }) => box,
+      ),
+    [boxes, picked],
+  );
+  const tabled = useAfterPaint(compared);
   if (!isMember) return <UpsellPage feature="compare" />;
   if (boxes.length < least) return <TooFewBoxesPage feature="compare" />;
 
-  const compared = picked ? boxes.filter(({ id }) => picked.includes(id)) : boxes.slice(0, least);
   const pick = (ids: string[]): void => {
     setTooMany(ids.length > most);
     if (ids.length <= most) setPicked(ids);
@@ -33,12 +48,12 @@ export function CompareScreen(): ReactElement {
         hint={t('compare.boxesHint', COMPARED_BOXES)}
         error={tooMany ? t('compare.tooMany', COMPARED_BOXES) : undefined}
         choices={boxes.map(({ id, name }) => ({ value: id, label: name }))}
-        value={compared.map(({ id }) => id)}
+        value={compared.map(({ subscription }) => subscription.id)}
         onChange={pick}
       />
-      {compared.length >= least && (
+      {tabled.length >= least && (
         <>
-          <CompareTable boxes={compared.map(({ box }) => box)} />
+          <CompareTable boxes={tabled} />
           <Txt type="small" ink="faint">
             {t('compare.method')}
           </Txt>

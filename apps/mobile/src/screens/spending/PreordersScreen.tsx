@@ -13,7 +13,7 @@ import { Inline } from '../../components/Flex';
 import { ScreenPage } from '../../components/ScreenPage';
 import { PageList } from '../../components/PageList';
 import { PreorderCard } from '../../features/preorders/PreorderCard';
-import { useOwnedEditions, usePreorders } from '../../features/preorders/usePreorders';
+import { usePreorders } from '../../features/preorders/usePreorders';
 
 const LISTS = ['ordered', 'wishlist'] as const;
 const ICONS = { ordered: Truck, wishlist: Heart };
@@ -22,7 +22,6 @@ export function PreordersScreen(): ReactElement {
   const { t } = useTranslation('preorders');
   const navigation = useNavigation();
   const entries = usePreorders();
-  const owned = useOwnedEditions();
   const [shown, setShown] = useState<(typeof LISTS)[number]>('ordered');
   const lists = useMemo(
     () => ({
@@ -57,9 +56,8 @@ export function PreordersScreen(): ReactElement {
       <PageList
         key={shown}
         data={lists[shown]}
-        extraData={owned}
         keyExtractor={({ preorder }) => preorder.id}
-        renderItem={({ item }) => <PreorderCard {...item} isOwned={owned.has(item.edition.id)} />}
+        renderItem={({ item }) => <PreorderCard {...item} />}
         ListEmptyComponent={
           <Blank
             icon={ICONS[shown]}

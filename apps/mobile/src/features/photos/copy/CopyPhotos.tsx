@@ -3,7 +3,7 @@ import { type Face, FACES } from '@bookbox/schemas';
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
-import { type ReactElement, useState } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Action } from '../../../components/Action';
@@ -17,7 +17,7 @@ import { Sharing } from './Sharing';
 import { UploadNotice } from './UploadNotice';
 
 /** The Photos section of a copy's screen. */
-export function CopyPhotos({ copyId }: { copyId: string }): ReactElement {
+export const CopyPhotos = memo(function CopyPhotos({ copyId }: { copyId: string }): ReactElement {
   const { t } = useTranslation(['photos', 'viewer']);
   const navigation = useNavigation();
   const own = Object.values(useCopyPhotos(copyId));
@@ -75,6 +75,6 @@ export function CopyPhotos({ copyId }: { copyId: string }): ReactElement {
       )}
     </Part>
   );
-}
+});
 
 const styles = StyleSheet.create({ tiles: { marginHorizontal: -space.xs } });
