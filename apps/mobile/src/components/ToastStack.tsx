@@ -30,9 +30,10 @@ function ToastCard({ message }: { message: ToastMessage }): ReactElement {
   );
 }
 
-function Messages(): ReactElement {
+function Messages(): ReactElement | null {
   // The change that a toast reports is painted first.
   const messages = useAfterPaint(useToastMessages().messages);
+  if (messages.length === 0) return null;
   return (
     <Column gap="sm" style={styles.stack}>
       {messages.map((message) => (
