@@ -6,6 +6,10 @@
     <meta name="color-scheme" content="dark light" />
     <title>Book Box</title>
     <link rel="icon" href="./assets/icon.svg" type="image/svg+xml" />
+    <link rel="preload" href="./assets/fonts/Geist-Regular.ttf" as="font" crossorigin />
+    <link rel="preload" href="./assets/fonts/Geist-SemiBold.ttf" as="font" crossorigin />
+    <link rel="preload" href="./assets/fonts/GeistMono-Medium.ttf" as="font" crossorigin />
+    <link rel="preload" href="./assets/fonts/SpaceGrotesk-SemiBold.ttf" as="font" crossorigin />
     <link rel="stylesheet" href="./assets/web.css" />
   </head>
   <body>
