@@ -68,3 +68,23 @@ test('offline, a scan is saved and its title follows', async ({
     .toMatchObject([{ isbn: ISBN, title: 'The Glass Orchard', author: 'Ines Varga' }]);
   expect(stored('copies')).toHaveLength(1);
 });
+
+test('scanning goes on past a frame that the camera cannot give', async ({ page }) => {
+  await page.addInitScript(() => {
+    let refusals = 2;
+    window.VideoFrame = new Proxy(VideoFrame, {
+      construct(Real, args) {
+        if (refusals-- > 0) throw new DOMException('No frame', 'InvalidStateError');
+        return new Real(...args);
+      },
+    });
+  });
+  await page.goto('/app/scan');
+  await expect(page.getByText('Not in the catalog')).toBeVisible();
+});
+
+test('a browser without VideoFrame scans too', async ({ page }) => {
+  await page.addInitScript(() => delete window.VideoFrame);
+  await page.goto('/app/scan');
+  await expect(page.getByText('Not in the catalog')).toBeVisible();
+});

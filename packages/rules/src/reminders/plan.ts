@@ -74,7 +74,8 @@ function nearest(deadlines: readonly BoxCycle[], now: number): BoxCycle[] {
         box.subscription.offsets.length > 0 && cycle.closesAt > now + LONGEST_NOTICE_MS,
     )
     .map(({ cycle }) => cycle.closesAt);
-  const horizon = (new Float64Array(sureToRemind).sort()[MOST_SCHEDULED] ?? Infinity) + LONGEST_NOTICE_MS;
+  const horizon =
+    (new Float64Array(sureToRemind).sort()[MOST_SCHEDULED] ?? Infinity) + LONGEST_NOTICE_MS;
   return deadlines.filter(({ cycle }) => cycle.closesAt <= horizon);
 }
 

@@ -68,7 +68,10 @@ export function pumpFrames(
 
   const take = async ({ region, maxSide }: FrameRequest): Promise<void> => {
     const part = shownPart(video, region);
-    const image = await pixelWorker().luminanceOf(await grab(video), part, maxSide);
+    // A video that is starting or stopping can announce a frame and have none to give.
+    const picture = await grab(video).catch(() => null);
+    if (!picture) return;
+    const image = await pixelWorker().luminanceOf(picture, part, maxSide);
     if (!isStopped) await currentRequest()?.onFrame(image);
   };
 
