@@ -1,12 +1,16 @@
+import { decisionBoard } from '@bookbox/rules';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { readRecords } from '../../src/api/records';
+import { closeMonth, decide } from '../../src/features/skips/actions';
+import { readBoxes } from '../../src/features/skips/useBoxes';
 import { skipRoutes } from '../../src/navigation/routes/skips';
 import { DashboardScreen } from '../../src/screens/skips/DashboardScreen';
 import { DecisionsScreen } from '../../src/screens/skips/DecisionsScreen';
 import { clockStore } from '../../src/state/clock';
+import { useToastMessages } from '../../src/state/toasts';
 import { aBox, decided, inPounds } from '../e2e/support/boxes';
 import { signInWith } from './support/account';
 
@@ -36,6 +40,7 @@ async function show(name, changes) {
 
 const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
+const choose = (decision) => (month) => decide(month.listed[0], decision);
 const decisions = () => Object.fromEntries(readRecords('cycles').map((c) => [c.id, c.decision]));
 
 beforeEach(() => {
@@ -116,4 +121,18 @@ test('resubscribing asks about nothing in the gap', async () => {
   await press('I resubscribed');
   expect(await screen.findByTestId('current-cycle')).toHaveTextContent(/June 2027/);
   expect(screen.getAllByTestId('history-row')).toHaveLength(1);
+});
+
+test.each([
+  ['Close month twice', closeMonth, closeMonth, 'undecided'],
+  ['Yes twice', choose('skip'), choose('skip'), 'undecided'],
+  ['Keep, then Sell on', choose('keep'), choose('sell'), 'keep'],
+])('%s, before the screen has followed, can be undone', async (_, first, second, restored) => {
+  await signInWith([inPounds, aBox('Lantern', '2027-06')]);
+  const clock = clockStore.getState();
+  const [shown] = decisionBoard(readBoxes(clock), clock).months;
+  await first(shown);
+  await second(shown);
+  await useToastMessages.getState().messages.at(-1).undo();
+  expect(decisions()).toEqual({ 'Lantern:2027-06': restored });
 });

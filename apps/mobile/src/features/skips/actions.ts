@@ -1,18 +1,22 @@
 /** What a tap records. Each is saved before it shows, and can be undone from its toast. */
 import {
+  cycleIn,
   editCycle,
+  isUnconfirmed,
   keepUndecided,
   recordDecision,
   restoreDecision,
   type BoxCycle,
+  type Cycle,
   type DecisionMonth,
 } from '@bookbox/rules';
 import type { Change, Decision } from '@bookbox/schemas';
 import i18next from 'i18next';
 import { newId, saveChanges } from '../../api/records';
 import { monthLabel } from '../../locales/dates';
-import { readClock } from '../../state/clock';
+import { clockStore, readClock } from '../../state/clock';
 import { showToast } from '../../state/toasts';
+import { readBoxes } from './useBoxes';
 
 const t = i18next.getFixedT(null, 'skips');
 
@@ -26,10 +30,19 @@ export async function saveWithUndo(
   return saved;
 }
 
-export function decide({ box, cycle }: BoxCycle, decision: Decision): Promise<boolean> {
+/** A screen can be a frame behind, and a second tap must not make its Undo from what it shows. */
+function asStored({ cycle }: BoxCycle): Cycle {
+  const boxes = readBoxes(clockStore.getState());
+  const box = boxes.find(({ subscription }) => subscription.id === cycle.subscriptionId);
+  return (box && cycleIn(box, cycle.month)) ?? cycle;
+}
+
+export async function decide(item: BoxCycle, decision: Decision): Promise<boolean> {
+  const cycle = asStored(item);
+  if (cycle.decision === decision && !isUnconfirmed(cycle)) return true;
   const { now } = readClock();
   const said = t(`recorded.${decision}`, {
-    name: box.subscription.name,
+    name: item.box.subscription.name,
     month: monthLabel(cycle.month, 'name'),
   });
   const unskipped =
@@ -45,12 +58,9 @@ export function dropStartedSkip({ cycle }: BoxCycle): Promise<boolean> {
   return saveChanges([editCycle(cycle, { skipStartedAt: null })]);
 }
 
-export function closeMonth({ month, all, unlisted }: DecisionMonth): Promise<boolean> {
-  const { changes, undo } = keepUndecided(
-    all.map(({ cycle }) => cycle),
-    newId(),
-    readClock().now,
-  );
+export async function closeMonth({ month, all, unlisted }: DecisionMonth): Promise<boolean> {
+  const { changes, undo } = keepUndecided(all.map(asStored), newId(), readClock().now);
+  if (changes.length === 0) return true;
   const said = t('decisions.closed', { month: monthLabel(month, 'name'), count: changes.length });
   const count = unlisted.filter(({ cycle }) => cycle.decision === 'undecided').length;
   return saveWithUndo(
