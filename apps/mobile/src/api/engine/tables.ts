@@ -26,9 +26,9 @@ export function applyEdit(row: AnyRow | null | undefined, edit: Edit): AnyRow | 
 /** A row from before a field was added gets that field's default. */
 function fillDefaults(kind: string, rows: AnyRow[]): void {
   if (!(kind in recordSchemas)) return;
-  const defaults = Object.entries(blueprintOf(kind as RecordKind).defaults);
+  const { defaults } = blueprintOf(kind as RecordKind);
   for (const row of rows) {
-    for (const [field, value] of defaults) if (row[field] === undefined) row[field] = value;
+    for (const field in defaults) if (row[field] === undefined) row[field] = defaults[field];
   }
 }
 
