@@ -16,7 +16,7 @@ import { newId, saveChanges } from '../../api/records';
 import { monthLabel } from '../../locales/dates';
 import { clockStore, readClock } from '../../state/clock';
 import { showToast } from '../../state/toasts';
-import { readBoxes } from './useBoxes';
+import { boxWithId, readBoxes } from './useBoxes';
 
 const t = i18next.getFixedT(null, 'skips');
 
@@ -33,7 +33,7 @@ export async function saveWithUndo(
 /** A screen can be a frame behind, and a second tap must not make its Undo from what it shows. */
 function asStored({ cycle }: BoxCycle): Cycle {
   const boxes = readBoxes(clockStore.getState());
-  const box = boxes.find(({ subscription }) => subscription.id === cycle.subscriptionId);
+  const box = boxWithId(boxes, cycle.subscriptionId);
   return (box && cycleIn(box, cycle.month)) ?? cycle;
 }
 

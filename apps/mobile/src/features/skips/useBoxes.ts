@@ -44,8 +44,12 @@ export function useTrailingBoxes(): readonly BoxState[] {
   return useMemo(() => boxesFor(stored, clock), [stored, clock]);
 }
 
+export function boxWithId(boxes: readonly BoxState[], id: string): BoxState | undefined {
+  return boxes.find(({ subscription }) => subscription.id === id);
+}
+
 export function useBox(id: string): BoxState | undefined {
-  return useBoxes().find(({ subscription }) => subscription.id === id);
+  return boxWithId(useBoxes(), id);
 }
 
 /** The same, outside a render. */

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GonePage } from '../../components/GonePage';
 import { SkipSteps } from '../../features/skipFlow/SkipSteps';
-import { useTrailingBoxes } from '../../features/skips/useBoxes';
+import { boxWithId, useTrailingBoxes } from '../../features/skips/useBoxes';
 
 export function SkipFlowScreen({
   route,
@@ -12,7 +12,7 @@ export function SkipFlowScreen({
   const { t } = useTranslation('skips');
   const { id, month } = route.params;
   // A recorded skip leaves this screen, which need not be drawn again first.
-  const box = useTrailingBoxes().find(({ subscription }) => subscription.id === id);
+  const box = boxWithId(useTrailingBoxes(), id);
   const cycle = box && cycleIn(box, month);
   return box && cycle ? (
     <SkipSteps key={id + month} box={box} cycle={cycle} />
