@@ -1,5 +1,6 @@
 import type { ImportSource } from '@bookbox/schemas';
 import Papa from 'papaparse';
+import { groupDigits } from '../money/format';
 import { detectSource, proposeMapping } from './columns';
 import { fileText } from './fileText';
 import { IMPORT_LIMITS, ImportRefusal } from './refusal';
@@ -96,7 +97,7 @@ export function readImportTable(bytes: Uint8Array): ImportTable {
   });
 
   if (rows.length > IMPORT_LIMITS.rows) {
-    const limit = IMPORT_LIMITS.rows.toLocaleString('en');
+    const limit = groupDigits(IMPORT_LIMITS.rows);
     throw new ImportRefusal(
       `This file is over the ${limit} row limit. Split it and import each part.`,
     );

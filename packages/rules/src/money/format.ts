@@ -8,11 +8,13 @@ export function plainAmount(minor: number, currency: string): string {
   return decimals === 0 ? digits : `${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`;
 }
 
+/** `12345.678` is `12,345.678`. */
+export function groupDigits(number: number | string): string {
+  return String(number).replace(/^\d{4,}/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
 export function formatMoney(minor: number, currency: string): string {
-  const grouped = plainAmount(minor, currency).replace(/^\d{4,}/, (whole) =>
-    whole.replace(/\B(?=(\d{3})+$)/g, ','),
-  );
-  return symbolOf(currency) + grouped;
+  return symbolOf(currency) + groupDigits(plainAmount(minor, currency));
 }
 
 /** A rate as it is typed: eight significant digits at most, and never an exponent. */

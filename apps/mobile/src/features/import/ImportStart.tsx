@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS, localDate, pastImports } from '@bookbox/rules';
+import { groupDigits, IMPORT_LIMITS, localDate, pastImports } from '@bookbox/rules';
 import { IMPORT_SOURCES } from '@bookbox/schemas';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { type ReactElement, useMemo } from 'react';
@@ -14,7 +14,7 @@ import { dateLabel } from '../../locales/dates';
 import { useZone } from '../../state/clock';
 import { UndoImport } from './UndoImport';
 
-const LIMITS = { ...IMPORT_LIMITS, rows: IMPORT_LIMITS.rows.toLocaleString('en') };
+const LIMITS = { ...IMPORT_LIMITS, rows: groupDigits(IMPORT_LIMITS.rows) };
 
 export function ImportStart({
   problem,

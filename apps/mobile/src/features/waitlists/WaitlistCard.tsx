@@ -1,4 +1,4 @@
-import { daysWaited, today } from '@bookbox/rules';
+import { daysWaited, groupDigits, today } from '@bookbox/rules';
 import type { Waitlist } from '@bookbox/schemas';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
@@ -46,7 +46,7 @@ export function WaitlistCard({
         ) : (
           <Fact
             label={t('waitlists.place')}
-            value={position?.toLocaleString('en') ?? t('waitlists.noPlace')}
+            value={position ? groupDigits(position) : t('waitlists.noPlace')}
           />
         )}
         <Fact label={t('waitlists.joined')} value={dateLabel(joinedAt)} />
