@@ -39,9 +39,23 @@ class Layers {
   stale = new Set<string>();
   shown: Table = new Map();
 
+  /** Rows have come while none was shown, as at the start, so there is nothing to compare. */
+  private isFilling = false;
+
+  confirm(rows: AnyRow[]): void {
+    this.isFilling ||= rows.length > 0 && this.shown.size === 0;
+    for (const row of rows) this.confirmed.set(row.id, row);
+    if (!this.isFilling) for (const row of rows) this.stale.add(row.id);
+  }
+
   /** Makes a new table only if a row differs. Rows that read the same keep their identity. */
   show(): Table {
     let next: Map<string, AnyRow> | undefined;
+    if (this.isFilling) {
+      this.shown = next = new Map(this.confirmed);
+      this.stale = new Set(this.queued.keys());
+      this.isFilling = false;
+    }
     for (const id of this.stale) {
       const confirmed = this.confirmed.get(id);
       const edits = this.queued.get(id);
@@ -70,12 +84,8 @@ export class LayeredTables {
 
   confirm({ records, deleted }: Delta): void {
     for (const [kind, rows] of Object.entries(records)) {
-      const { confirmed, stale } = this.of(kind);
       fillDefaults(kind, rows);
-      for (const row of rows) {
-        confirmed.set(row.id, row);
-        stale.add(row.id);
-      }
+      this.of(kind).confirm(rows);
     }
     for (const [kind, ids] of Object.entries(deleted)) {
       const { confirmed, stale } = this.of(kind);
