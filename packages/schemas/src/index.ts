@@ -17,3 +17,4 @@ export * from './refusal';
 export * from './spending';
 export * from './subscriptions';
 export * from './sync';
+export * from './zones';

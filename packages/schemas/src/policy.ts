@@ -1,4 +1,3 @@
-import moment from 'moment-timezone';
 import { z } from 'zod';
 import {
   dateSchema,
@@ -8,6 +7,7 @@ import {
   TEXT_LIMITS,
   wholeNumberSchema,
 } from './primitives';
+import { isKnownZone } from './zones';
 
 export const CADENCES = ['monthly', 'bimonthly', 'quarterly'] as const;
 export type Cadence = (typeof CADENCES)[number];
@@ -18,13 +18,6 @@ export const YEAR_BASES = ['rolling', 'calendar', 'anniversary'] as const;
 export const CANCEL_COUNTS = ['per_year', 'in_a_row'] as const;
 
 export const dayOfMonthSchema = wholeNumberSchema(1, 28);
-
-const ZONE_NAMES = new Set(moment.tz.names());
-
-/** Asks the zone rules that ship with the app. `Intl` knows other names on each phone, and "BST". */
-export function isKnownZone(name: string): boolean {
-  return ZONE_NAMES.has(name);
-}
 
 /**
  * Every field is optional. An absent limit is unknown, while `null` says that there is none.

@@ -1,5 +1,4 @@
-// The zone rules ship with the app, so Hermes, browsers and Node give the same instants.
-import moment from 'moment-timezone';
+import { zoneRules } from '@bookbox/schemas';
 import { addDays, dayOf, HOUR_MS, monthIndex, utcDate, utcMidnight } from './calendar';
 
 const MINUTE_MS = 60_000;
@@ -10,22 +9,9 @@ export interface Clock {
   zone: string;
 }
 
-const zones = new Map<string, moment.MomentZone>();
-
-function zoneNamed(name: string): moment.MomentZone {
-  const zone = zones.get(name) ?? moment.tz.zone(name);
-  if (!zone) throw new Error(`Unknown time zone: ${name}`);
-  zones.set(name, zone);
-  return zone;
-}
-
-export function zoneNames(): string[] {
-  return moment.tz.names();
-}
-
 /** The wall-clock reading in the zone, as if it were in UTC. */
 export function wallTime(instant: number, zone: string): number {
-  return instant - zoneNamed(zone).utcOffset(instant) * MINUTE_MS;
+  return instant - zoneRules(zone).utcOffset(instant) * MINUTE_MS;
 }
 
 export function localDate(instant: number, zone: string): string {
@@ -39,7 +25,7 @@ export function today(clock: Clock): string {
 /** A time that occurs twice gives its first occurrence; one that is skipped moves forward. */
 export function instantAt(date: string, zone: string, hour = 0, minute = 0): number {
   const wall = utcMidnight(date) + hour * HOUR_MS + minute * MINUTE_MS;
-  return wall + zoneNamed(zone).parse(wall) * MINUTE_MS;
+  return wall + zoneRules(zone).parse(wall) * MINUTE_MS;
 }
 
 const dayEnds = new Map<string, Map<number, number>>();

@@ -1,6 +1,5 @@
 /** The questions that make up a policy, each bound to the `policy` field of the form around it. */
-import { zoneNames } from '@bookbox/rules';
-import { SKIP_METHODS, YEAR_BASES } from '@bookbox/schemas';
+import { SKIP_METHODS, YEAR_BASES, zoneNames } from '@bookbox/schemas';
 import { useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

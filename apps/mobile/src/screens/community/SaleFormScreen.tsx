@@ -1,5 +1,5 @@
-import { localDate, saleFormSchema, zoneNames } from '@bookbox/rules';
-import { type SaleEvent, saleEventSchema } from '@bookbox/schemas';
+import { localDate, saleFormSchema } from '@bookbox/rules';
+import { type SaleEvent, saleEventSchema, zoneNames } from '@bookbox/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';

@@ -113,6 +113,15 @@ test('the zone is read afresh after a journey', () => {
   }
 });
 
+test('a zone given as an abbreviation is worked out from the clock instead', () => {
+  const { deviceZone } = load('zone', {});
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ timeZone: 'EST' });
+  const { zoneRules } = require('@bookbox/schemas');
+  for (const date of [new Date('2027-01-15'), new Date('2027-07-15')]) {
+    expect(zoneRules(deviceZone()).utcOffset(date.getTime())).toBeCloseTo(date.getTimezoneOffset());
+  }
+});
+
 test('a release build explains that it needs https', () => {
   expect(serverAddressSchema.parse('http://10.0.2.2:3000')).toBe('http://10.0.2.2:3000');
   jest.replaceProperty(globalThis, '__DEV__', false);
