@@ -1,10 +1,10 @@
 import './locales/i18n';
 import type { ReactElement } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { SessionGate } from './features/session/SessionGate';
 import { AppNavigator } from './navigation/AppNavigator';
+import { GestureRoot } from './platform/GestureRoot';
 import { PaletteProvider, usePalette } from './theme/palette';
 
 function SchemeStatusBar(): ReactElement {
@@ -13,7 +13,7 @@ function SchemeStatusBar(): ReactElement {
 
 export function BookBoxApp(): ReactElement {
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PaletteProvider>
           <SchemeStatusBar />
@@ -22,7 +22,7 @@ export function BookBoxApp(): ReactElement {
           </SessionGate>
         </PaletteProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -2,6 +2,7 @@ import { COLUMN_WIDTH, space } from '@bookbox/design';
 import {
   createContext,
   useContext,
+  useEffect,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -9,6 +10,7 @@ import {
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAfterPaint } from '../state/afterPaint';
+import { PresenceContext } from '../state/inView';
 import { themed } from '../theme/palette';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 import { ToastStack } from './ToastStack';
@@ -23,9 +25,16 @@ interface Props extends TitleBarProps, PropsWithChildren {
   footer?: ReactNode;
 }
 
-/** A page opens with its header, and its content follows without holding up the next tap. */
+let hasOpenedOne = false;
+
+/**
+ * A page opens with its header, and its content follows without holding up the next tap. The first
+ * page answers no tap, so it is drawn whole.
+ */
 function AfterOpening({ children }: PropsWithChildren): ReactNode {
-  return useAfterPaint(true, false) ? children : null;
+  const { isInView } = useContext(PresenceContext);
+  useEffect(() => void (hasOpenedOne = true), []);
+  return useAfterPaint(true, !hasOpenedOne && isInView()) ? children : null;
 }
 
 export function ScreenPage({ fill, footer, children, ...header }: Props): ReactElement {

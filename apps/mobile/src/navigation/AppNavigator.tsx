@@ -1,15 +1,25 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { themed } from '../theme/palette';
 import { BackgroundWork } from './BackgroundWork';
+import { LaterScreen } from './LaterScreen';
 import { links } from './links';
-import { stackRoutes } from './routes';
+import { stackPaths } from './paths';
 import { screenLayout } from './screenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+
+const stack = (
+  <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    {Object.keys(stackPaths).map((name) => (
+      <Stack.Screen key={name} name={name} component={LaterScreen} />
+    ))}
+  </Stack.Navigator>
+);
 
 const useNavigationTheme = themed((palette): Theme => {
   const base = palette.scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -27,12 +37,7 @@ export function AppNavigator(): ReactElement {
       documentTitle={{ formatter: () => t('appName') }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {Object.entries<{ screen: unknown }>(stackRoutes).map(([name, { screen }]) => (
-          <Stack.Screen key={name} name={name} component={screen as ComponentType} />
-        ))}
-      </Stack.Navigator>
+      {stack}
       {ready && <BackgroundWork />}
     </NavigationContainer>
   );

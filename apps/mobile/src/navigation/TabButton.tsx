@@ -1,5 +1,11 @@
 import { corners, space } from '@bookbox/design';
 import { countToAnswer } from '@bookbox/rules';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,9 +15,16 @@ import { Txt } from '../components/Txt';
 import { useTrailingBoxes } from '../features/skips/useBoxes';
 import { useClock } from '../state/clock';
 import { themed } from '../theme/palette';
-import { tabRoutes } from './tabs';
+import type { TabName } from './paths';
 
-export type TabName = keyof typeof tabRoutes;
+const ICONS = {
+  Dashboard: LayoutDashboard,
+  Decisions: ListChecks,
+  Calendar: CalendarDays,
+  Library: LibraryBig,
+  Spending: Wallet,
+  More: Ellipsis,
+};
 
 const MOST_COUNTED = 99;
 
@@ -41,7 +54,7 @@ export const TabButton = memo(function TabButton({
       style={styles.tab}
     >
       <View style={[styles.icon, selected && styles.selected]}>
-        <Glyph icon={tabRoutes[name].icon} ink={ink} size={21} />
+        <Glyph icon={ICONS[name]} ink={ink} size={21} />
         {count > 0 && (
           <View style={styles.count}>
             <Txt type="tiny" ink="onFill" centred maxFontSizeMultiplier={1.3}>

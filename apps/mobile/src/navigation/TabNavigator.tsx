@@ -2,8 +2,10 @@ import { RAIL_FROM_WIDTH } from '@bookbox/design';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { DashboardScreen } from '../screens/skips/DashboardScreen';
+import { LaterScreen } from './LaterScreen';
+import { tabPaths } from './paths';
 import { screenLayout } from './screenLayout';
-import { tabRoutes } from './tabs';
 import { TabStrip } from './TabStrip';
 
 const Tabs = createBottomTabNavigator();
@@ -16,12 +18,15 @@ export function TabNavigator(): ReactElement {
       tabBar={(props) => <TabStrip {...props} rail={rail} />}
       screenOptions={{
         headerShown: false,
-
         tabBarPosition: rail ? 'left' : 'bottom',
       }}
     >
-      {Object.entries(tabRoutes).map(([name, { screen }]) => (
-        <Tabs.Screen key={name} name={name} component={screen} />
+      {Object.keys(tabPaths).map((name) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={name === 'Dashboard' ? DashboardScreen : LaterScreen}
+        />
       ))}
     </Tabs.Navigator>
   );

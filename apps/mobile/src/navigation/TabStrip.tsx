@@ -3,7 +3,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { themed } from '../theme/palette';
-import { DecisionsTabButton, TabButton, type TabName } from './TabButton';
+import type { TabName } from './paths';
+import { DecisionsTabButton, TabButton } from './TabButton';
 
 interface Props extends BottomTabBarProps {
   rail: boolean;

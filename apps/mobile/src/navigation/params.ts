@@ -1,18 +1,20 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { stackRoutes } from './routes';
-import type { tabRoutes } from './tabs';
+import type * as laterScreens from './laterScreens';
+import type { StackName, TabName } from './paths';
+
+type Screens = typeof laterScreens & { Dashboard(): unknown };
 
 /** A screen states its own params, through `StaticScreenProps`. */
-type ParamsOf<Routes> = {
-  [Name in keyof Routes]: Routes[Name] extends { screen: (props: infer Props) => unknown }
+type ParamsOf<Names extends keyof Screens> = {
+  [Name in Names]: Screens[Name] extends (props: infer Props) => unknown
     ? Props extends { route: { params: infer Params } }
       ? Params
       : undefined
     : never;
 };
 
-export type RouteParams = ParamsOf<typeof stackRoutes> & {
-  Tabs: NavigatorScreenParams<ParamsOf<typeof tabRoutes>> | undefined;
+export type RouteParams = ParamsOf<StackName> & {
+  Tabs: NavigatorScreenParams<ParamsOf<TabName>> | undefined;
 };
 
 declare global {

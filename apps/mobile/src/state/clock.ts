@@ -6,6 +6,8 @@ import { useWhileInView } from './inView';
 
 const MINUTE_MS = 60_000;
 
+const minuteOf = (instant: number): number => Math.floor(instant / MINUTE_MS);
+
 /** The time right now. Use it for whatever a tap decides; screens draw from `useClock`. */
 export function readClock(): Clock {
   return { now: Date.now(), zone: clockStore.getState().zone };
@@ -29,13 +31,17 @@ export function useZone(): string {
 /** Keeps the clock running until the returned function is called. */
 export function runClock(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const tick = (): void => {
-    const now = Date.now();
-    clockStore.setState({ now, zone: deviceZone() });
+  const wind = (): void => {
     clearTimeout(timer);
-    timer = setTimeout(tick, MINUTE_MS - (now % MINUTE_MS));
+    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
   };
-  tick();
+  const tick = (): void => {
+    clockStore.setState({ now: Date.now(), zone: deviceZone() });
+    wind();
+  };
+  // At the start it has just been set, and a tick would draw the first screen twice.
+  if (minuteOf(clockStore.getState().now) === minuteOf(Date.now())) wind();
+  else tick();
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && tick());
   return () => {
     clearTimeout(timer);

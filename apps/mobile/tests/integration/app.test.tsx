@@ -1,8 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { BookBoxApp } from '../../src/App';
-import { stackRoutes } from '../../src/navigation/routes';
-import { tabRoutes } from '../../src/navigation/tabs';
+import { stackPaths, tabPaths } from '../../src/navigation/paths';
 import { aBox, inPounds } from '../e2e/support/boxes';
 import { signInWith } from './support/account';
 import { device } from './support/notifier';
@@ -36,15 +35,15 @@ beforeEach(() => {
 });
 
 // The browser forgives what crashes a phone, such as bare text in a view or a use of `document`.
-test.each(Object.entries({ ...tabRoutes, ...stackRoutes }))(
+test.each(Object.entries({ ...tabPaths, ...stackPaths }))(
   'a bookbox:// link opens %s on a phone',
-  async (name, { path }) => {
+  async (name, path) => {
     await launch(`bookbox://${path.replace(':month', '2027-07').replace(/:\w+/, ID)}`);
     expect(screen.getAllByRole('heading')).not.toEqual([]);
     expect(screen.queryByRole('heading', { name: 'Dashboard' }) !== null).toBe(
       name === 'Dashboard',
     );
-    expect(screen.queryByText('This is no longer here')).toBeNull();
+    expect(screen.queryByText(/^(This is no longer here|This screen .*|Book Box)$/)).toBeNull();
   },
 );
 

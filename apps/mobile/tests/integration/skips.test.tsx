@@ -6,9 +6,11 @@ import { Linking } from 'react-native';
 import { readRecords } from '../../src/api/records';
 import { closeMonth, decide } from '../../src/features/skips/actions';
 import { readBoxes } from '../../src/features/skips/useBoxes';
-import { skipRoutes } from '../../src/navigation/routes/skips';
 import { DashboardScreen } from '../../src/screens/skips/DashboardScreen';
 import { DecisionsScreen } from '../../src/screens/skips/DecisionsScreen';
+import { PastBoxesScreen } from '../../src/screens/skips/PastBoxesScreen';
+import { SkipFlowScreen } from '../../src/screens/skips/SkipFlowScreen';
+import { SubscriptionScreen } from '../../src/screens/skips/SubscriptionScreen';
 import { clockStore } from '../../src/state/clock';
 import { useToastMessages } from '../../src/state/toasts';
 import { aBox, decided, inPounds } from '../e2e/support/boxes';
@@ -18,9 +20,11 @@ jest.mock('react-native-webview', () => ({ WebView: require('react-native').View
 
 const Stack = createNativeStackNavigator();
 const screens = {
-  ...skipRoutes,
-  Dashboard: { screen: DashboardScreen },
-  Decisions: { screen: DecisionsScreen },
+  Dashboard: DashboardScreen,
+  Decisions: DecisionsScreen,
+  PastBoxes: PastBoxesScreen,
+  SkipFlow: SkipFlowScreen,
+  Subscription: SubscriptionScreen,
 };
 
 async function show(name, changes) {
@@ -30,7 +34,7 @@ async function show(name, changes) {
       initialState={{ routes: [{ name: 'Dashboard' }, { name, params: { id: 'Lantern' } }] }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {Object.entries(screens).map(([route, { screen: component }]) => (
+        {Object.entries(screens).map(([route, component]) => (
           <Stack.Screen key={route} name={route} component={component} />
         ))}
       </Stack.Navigator>

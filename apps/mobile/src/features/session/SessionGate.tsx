@@ -12,14 +12,23 @@ import { syncNow, useConnection } from '../../api/sync';
 import { Action } from '../../components/Action';
 import { Blank } from '../../components/Blank';
 import { Column } from '../../components/Flex';
+import { lazyModule } from '../../components/lazyModule';
 import { LoadingRows } from '../../components/LoadingRows';
+import { NotLoaded } from '../../components/NotLoaded';
 import { PageBanner } from '../../components/ScreenPage';
 import { Txt } from '../../components/Txt';
+import { afterPaint } from '../../state/afterPaint';
 import { DoorPage } from './DoorPage';
 import { OfflineBanner } from './OfflineBanner';
-import { SignIn } from './SignIn';
 
 const banner = <OfflineBanner />;
+
+const useSignIn = lazyModule(() => import('./SignIn'));
+
+function LazySignIn(): ReactElement {
+  const { module, failed } = useSignIn();
+  return module ? <module.SignIn /> : <DoorPage>{failed && <NotLoaded />}</DoorPage>;
+}
 
 /** Signed in, but with nothing to show yet. An empty Dashboard here would be a lie. */
 function Waiting(): ReactElement {
@@ -53,8 +62,10 @@ function Waiting(): ReactElement {
 function Gate({ children }: PropsWithChildren): ReactElement {
   const status = useSession((session) => session.status);
   const hasPulled = useMirrorState(({ position }) => position !== undefined);
+  // Loaded ahead, since a sign-out may come with no network.
+  useEffect(() => (status === 'signedIn' ? afterPaint(useSignIn.load) : undefined), [status]);
   if (status === 'opening') return <DoorPage />;
-  if (status === 'signedOut') return <SignIn />;
+  if (status === 'signedOut') return <LazySignIn />;
   if (status === 'failed' || !hasPulled) return <Waiting />;
   return <PageBanner value={banner}>{children}</PageBanner>;
 }

@@ -20,6 +20,10 @@ export const common = {
   undo: 'Undo',
   fixErrors: 'Check the fields marked in red.',
   broken: { title: 'This screen could not be shown', body: 'What you have saved is safe.' },
+  notLoaded: {
+    title: 'This screen did not load',
+    body: 'Check your connection, then reload the app.',
+  },
   gone: {
     title: 'This is no longer here',
     body: 'It may have been deleted on another device.',

@@ -2,12 +2,12 @@ import { expect, test as withEmptyAccount } from '../support';
 import { button, openTab } from '../support/skips';
 import { askForCode } from '../support/steps';
 import { audit, catchOtherHosts } from './audit';
-import { routePaths, test, VISITS, visitScreen } from './screens';
+import { PATHS, test, VISITS, visitScreen } from './screens';
 
 const VISITS_PER_TEST = 6;
 
 withEmptyAccount('every route has a visit', () => {
-  expect(VISITS.map(({ route }) => route).sort()).toEqual([...routePaths().keys()].sort());
+  expect(VISITS.map(({ route }) => route).sort()).toEqual(Object.keys(PATHS).sort());
 });
 
 for (let from = 0; from < VISITS.length; from += VISITS_PER_TEST) {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { readdirSync, readFileSync } from 'node:fs';
+import { stackPaths, tabPaths } from '../../../src/navigation/paths';
 import { expect, test as base } from '../support';
 import { fillDemo } from '../../../../../scripts/demo/fill';
 import { button } from '../support/skips';
@@ -68,28 +68,15 @@ export const VISITS: Visit[] = [
   { route: 'Settings', shows: 'reader@example.com', sheets: [/^Delete account/] },
 ];
 
-/** Each route's path, read from the source: the screens themselves do not load under Node. */
-export function routePaths(): Map<string, string> {
-  const folder = new URL('../../../src/navigation/', import.meta.url);
-  const files = [
-    'tabs.ts',
-    ...readdirSync(new URL('routes', folder)).map((name) => `routes/${name}`),
-  ];
-  const source = files.map((file) => readFileSync(new URL(file, folder), 'utf8')).join('\n');
-  const routes = [...source.matchAll(/^ {2}(\w+): \{[^}]*\bpath: '([^']+)'/gm)];
-  expect(routes, 'routes that could be read').toHaveLength(source.split(/\bpath: /).length - 1);
-  return new Map(routes.map(([, name, path]) => [name, path]));
-}
+export const PATHS: Record<string, string> = { ...tabPaths, ...stackPaths };
 
 function addressOf({ route, params }: Visit): string {
   const query = new URLSearchParams(params);
-  const path = routePaths()
-    .get(route)!
-    .replace(/:(\w+)/g, (_, name) => {
-      const value = query.get(name)!;
-      query.delete(name);
-      return value;
-    });
+  const path = PATHS[route].replace(/:(\w+)/g, (_, name) => {
+    const value = query.get(name)!;
+    query.delete(name);
+    return value;
+  });
   return `/app/${path}?${query}`;
 }
 

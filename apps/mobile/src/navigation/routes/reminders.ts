@@ -1,5 +1,0 @@
-import { RemindersScreen } from '../../screens/reminders/RemindersScreen';
-
-export const reminderRoutes = {
-  Reminders: { screen: RemindersScreen, path: 'reminders' },
-};
