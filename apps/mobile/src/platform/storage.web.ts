@@ -12,12 +12,24 @@ export const deviceStorage: KeyValueStorage = {
     return Promise.all(keys.map(async (key) => (await store.get(key)) ?? null));
   },
   async write(entries, guard) {
-    const { store, done } = (await database).transaction(TABLE, 'readwrite');
-    if (guard && ((await store.get(guard[0])) ?? null) !== guard[1]) return false;
-    await Promise.all([
-      ...Object.entries(entries).map(([key, text]) => store.put(text, key)),
-      done,
-    ]);
+    const transaction = (await database).transaction(TABLE, 'readwrite');
+    const { store, done } = transaction;
+    let isOvertaken = false;
+    async function check([key, expected]: [string, string | null]): Promise<void> {
+      isOvertaken = ((await store.get(key)) ?? null) !== expected;
+      if (isOvertaken) transaction.abort();
+    }
+    try {
+      // Sent together, which saves a tap one trip to the database.
+      await Promise.all([
+        guard && check(guard),
+        ...Object.entries(entries).map(([key, text]) => store.put(text, key)),
+        done,
+      ]);
+    } catch (error) {
+      if (isOvertaken) return false;
+      throw error;
+    }
     otherTabs.postMessage(Object.keys(entries));
     return true;
   },

@@ -210,6 +210,34 @@ test('two tabs see each other’s edits offline, and lose none', async ({
   await expect.poll(() => names(stored('shelves'))).toEqual(['Fantasy', 'Tab 0', 'Tab 1']);
 });
 
+test('a write that another tab gets just ahead of keeps both edits', async ({ page, stored }) => {
+  await open(page);
+  await page.evaluate((change) => {
+    const { transaction } = IDBDatabase.prototype;
+    IDBDatabase.prototype.transaction = function (name, mode) {
+      if (mode === 'readwrite') {
+        IDBDatabase.prototype.transaction = transaction;
+        const store = this.transaction(name, mode).objectStore('entries');
+        store.getAllKeys().onsuccess = ({ target }) => {
+          const key = target.result.find((each) => each.endsWith('/head'));
+          store.get(key).onsuccess = ({ target }) => {
+            const head = JSON.parse(target.result);
+            const batch = { id: 'ahead', madeAt: Date.now(), after: 0, changes: [change] };
+            store.put(
+              `${JSON.stringify({ queued: [batch] })}\n`,
+              key.replace(/head$/, `part/${head.next}`),
+            );
+            store.put(JSON.stringify({ ...head, next: head.next + 1 }), key);
+          };
+        };
+      }
+      return transaction.call(this, name, mode);
+    };
+  }, horror);
+  await nameShelf(page, 'Gothic');
+  await expect.poll(() => names(stored('shelves'))).toEqual(['Fantasy', 'Gothic', 'Horror']);
+});
+
 test('a tab follows another tab’s change of account', async ({ page, context, server }) => {
   const tabs = [await open(page), await open(await context.newPage())];
   endSessions(server);
