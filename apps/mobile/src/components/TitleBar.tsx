@@ -1,7 +1,7 @@
 import { space, TOUCH_TARGET } from '@bookbox/design';
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconAction } from './Action';
@@ -17,11 +17,11 @@ export interface TitleBarProps {
   actions?: ReactNode;
 }
 
-function BackAction(): ReactElement {
+const BackAction = memo(function BackAction(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return <IconAction icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />;
-}
+});
 
 export function TitleBar({ title, caption, tab, actions }: TitleBarProps): ReactElement {
   return (

@@ -1,7 +1,7 @@
 import { space } from '@bookbox/design';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, type ReactElement } from 'react';
+import { memo, useContext, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useAfterPaint } from '../state/afterPaint';
@@ -48,9 +48,9 @@ function MessagesWhileFocused(): ReactElement | null {
 }
 
 /** Part of each page, so that toasts clear its footer, the tab bar and the keyboard. */
-export function ToastStack(): ReactElement {
+export const ToastStack = memo(function ToastStack(): ReactElement {
   return useContext(NavigationContext) ? <MessagesWhileFocused /> : <Messages />;
-}
+});
 
 const styles = StyleSheet.create({
   stack: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },

@@ -1,7 +1,7 @@
 import { sortByName } from '@bookbox/rules';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../api/records';
 import { Action } from '../../components/Action';
@@ -21,7 +21,11 @@ interface Props {
 /** An import can bring hundreds of shelves; those past this many are found by search. */
 const MOST_SHOWN = 12;
 
-export function ShelfPicker({ value, partly = [], onChange }: Props): ReactElement {
+export const ShelfPicker = memo(function ShelfPicker({
+  value,
+  partly = [],
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation('library');
   const records = useRecords('shelves');
   const shelves = useMemo(() => sortByName(records), [records]);
@@ -61,6 +65,6 @@ export function ShelfPicker({ value, partly = [], onChange }: Props): ReactEleme
       )}
     </Inline>
   );
-}
+});
 
 const closeRows = { rowGap: 0 };

@@ -1,27 +1,22 @@
 import type { Fields } from '@bookbox/schemas';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveChanges, useRecord } from '../../api/records';
 import { Action, IconAction } from '../../components/Action';
 import { TickBox } from '../../components/fields/TickBox';
 import { GonePage } from '../../components/GonePage';
-import { EntryRow } from '../../components/EntryRow';
 import { Notice } from '../../components/Notice';
 import { ScreenPage } from '../../components/ScreenPage';
-import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
-import { OfferEdition } from '../../features/catalog/OfferEdition';
 import { importedLabel } from '../../features/library/bookLabels';
 import { CopyBadges } from '../../features/library/copy/CopyBadges';
-import { CopyFacts } from '../../features/library/copy/CopyFacts';
+import { CopyRest } from '../../features/library/copy/CopyRest';
 import { CopySummary } from '../../features/library/copy/CopySummary';
-import { DeleteCopy } from '../../features/library/copy/DeleteCopy';
-import { OtherCopies } from '../../features/library/copy/OtherCopies';
 import { ShelfPicker } from '../../features/library/ShelfPicker';
 import { CopyPhotos } from '../../features/photos/copy/CopyPhotos';
+import { useAfterPaint } from '../../state/afterPaint';
 
 export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
   const { t } = useTranslation('library');
@@ -29,11 +24,16 @@ export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
   const { id } = route.params;
   const copy = useRecord('copies', id);
   const edition = useRecord('editions', copy?.editionId);
-  if (!copy || !edition) return <GonePage title={t('copy.title')} />;
+  const book = useMemo(() => copy && edition && { copy, edition }, [copy, edition]);
+  const trailing = useAfterPaint(book);
+  const save = useCallback(
+    (fields: Partial<Fields<'copies'>>) =>
+      void saveChanges([{ op: 'put', kind: 'copies', id, fields }]),
+    [id],
+  );
+  const shelve = useCallback((shelfIds: string[]) => save({ shelfIds }), [save]);
+  if (!copy || !edition || !book) return <GonePage title={t('copy.title')} />;
 
-  const book = { copy, edition };
-  const save = (fields: Partial<Fields<'copies'>>): void =>
-    void saveChanges([{ op: 'put', kind: 'copies', id, fields }]);
   return (
     <ScreenPage
       title={t('copy.title')}
@@ -59,19 +59,9 @@ export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
       )}
       <CopyPhotos copyId={id} />
       <Part title={t('shelves.title')}>
-        <ShelfPicker value={copy.shelfIds} onChange={(shelfIds) => save({ shelfIds })} />
+        <ShelfPicker value={copy.shelfIds} onChange={shelve} />
       </Part>
-      <CopyFacts book={book} />
-      <OtherCopies book={book} />
-      <Panel flush>
-        <EntryRow
-          icon={CopyPlus}
-          title={t('copy.another')}
-          onPress={() => navigation.navigate('CopyForm', { editionId: edition.id })}
-        />
-        <OfferEdition edition={edition} />
-        <DeleteCopy book={book} />
-      </Panel>
+      <CopyRest book={trailing?.copy.id === id ? trailing : book} />
     </ScreenPage>
   );
 }
