@@ -83,17 +83,17 @@ function nearest(deadlines: readonly BoxCycle[], now: number): BoxCycle[] {
 export function planReminders(input: ReminderInput, clock: Clock): ReminderPlan {
   const deadlines = nearest(undecidedDeadlines(input.boxes, clock.now), clock.now);
   const forDeadlines = deadlines.flatMap((deadline) => {
-    const { offsets } = deadline.box.subscription;
+    const { box, cycle } = deadline;
+    const { offsets } = box.subscription;
     const subject = cycleSubject(deadline);
-    return reminderTimes(deadline.cycle, offsets, input.hour, clock).map(
-      ({ offset, at }): Reminder => ({
-        kind: 'deadline',
-        subject,
-        fireAt: at,
-        offset,
-        ...deadline,
-      }),
-    );
+    return reminderTimes(cycle, offsets, input.hour, clock).map(({ offset, at }): Reminder => ({
+      kind: 'deadline',
+      subject,
+      fireAt: at,
+      offset,
+      box,
+      cycle,
+    }));
   });
 
   const watched = new Set(input.watches.map(({ saleEventId }) => saleEventId));

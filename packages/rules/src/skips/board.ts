@@ -94,14 +94,14 @@ export function timeToClose(closesAt: number, clock: Clock): TimeToClose {
   return { unit: 'days', count: Math.floor(hours / 24), daysAway };
 }
 
+function byName(a: BoxCycle, b: BoxCycle): number {
+  const [first, second] = [a.box.subscription, b.box.subscription];
+  const isBefore = first.name === second.name ? first.id < second.id : first.name < second.name;
+  return isBefore ? -1 : 1;
+}
+
 export function decisionBoard(boxes: readonly BoxState[], clock: Clock): DecisionBoard {
   // Ordered by deadline and name alone, so that a row stays put when it is decided.
-  const byName = (a: BoxCycle, b: BoxCycle): number => {
-    const [first, second] = [a, b].map(
-      ({ box }) => box.subscription.name + box.subscription.id,
-    ) as [string, string];
-    return first < second ? -1 : 1;
-  };
   const listed = boxes
     .flatMap((box) => listedCycles(box, clock.now).map((cycle) => ({ box, cycle })))
     .sort((a, b) => a.cycle.closesAt - b.cycle.closesAt || byName(a, b));

@@ -42,38 +42,65 @@ export function opensAt({ subscription, terms }: Schedule, cycle: Cycle, zone: s
   return windowOpensAt(cycle.month, subscription.cadence, termsFor(cycle.month, terms, zone), zone);
 }
 
+type CycleLists = Record<'coming' | 'uncharged' | 'missed' | 'unconfirmed', Cycle[]>;
+
+/** In one pass, since years of history lie before the few cycles that matter. */
+function sortOut(
+  cycles: readonly Cycle[],
+  isActive: boolean,
+  now: number,
+  day: string,
+): CycleLists & { nextClosing: number } {
+  const lists: CycleLists = { coming: [], uncharged: [], missed: [], unconfirmed: [] };
+  let nextClosing = Infinity;
+  for (const cycle of cycles) {
+    if (cycle.closesAt > now) {
+      nextClosing = Math.min(nextClosing, cycle.closesAt);
+      if (isActive) lists.coming.push(cycle);
+    }
+    if (isActive && cycle.chargeDate >= day) lists.uncharged.push(cycle);
+    if (isMissed(cycle, now)) lists.missed.push(cycle);
+    if (isUnconfirmed(cycle)) lists.unconfirmed.push(cycle);
+  }
+  return { ...lists, nextClosing };
+}
+
 export function boxState(input: BoxInput, clock: Clock): BoxState {
   const schedule = scheduleOf(input);
   const cycles = listCycles(schedule, input.records, clock);
-  const { policy } = schedule.terms.current;
+  const { firstMonth, terms } = schedule;
+  const { policy } = terms.current;
   const day = today(clock);
-  const live = input.subscription.status === 'active' ? cycles : [];
-  const coming = live.filter((cycle) => cycle.closesAt > clock.now);
-  const uncharged = live.filter((cycle) => cycle.chargeDate >= day);
+  const { subscription, plan, records } = input;
+  const { coming, uncharged, missed, unconfirmed, nextClosing } = sortOut(
+    cycles,
+    subscription.status === 'active',
+    clock.now,
+    day,
+  );
   const cycle = coming.find(({ decision }) => decision === 'undecided');
   // A window reaches back no further than the cycle before, so only the nearest can be open.
   const windows = coming
     .slice(0, 2)
     .map((each) => ({ cycle: each, from: opensAt(schedule, each, clock.zone) }));
-  const turns = [
-    endOfDay(day, clock.zone),
-    cycles.find(({ closesAt }) => closesAt > clock.now)?.closesAt ?? Infinity,
-    ...windows.map(({ from }) => from),
-  ];
+  const turns = [endOfDay(day, clock.zone), nextClosing, ...windows.map(({ from }) => from)];
   return {
-    ...input,
-    ...schedule,
+    subscription,
+    plan,
+    records,
+    firstMonth,
+    terms,
     policy,
     cycles,
     toDecide: cycle
       ? {
           cycle,
-          verdict: skipVerdict({ cycles, policy, firstMonth: schedule.firstMonth }, cycle, clock),
+          verdict: skipVerdict({ cycles, policy, firstMonth }, cycle, clock),
         }
       : null,
     open: windows.filter(({ from }) => from <= clock.now).map((window) => window.cycle),
-    missed: cycles.filter((each) => isMissed(each, clock.now)),
-    unconfirmed: cycles.filter(isUnconfirmed),
+    missed,
+    unconfirmed,
     nextCharge:
       uncharged.find(({ decision }) => decision !== 'skip' && decision !== 'not_shipped') ?? null,
     renewalDate: uncharged[0]?.chargeDate ?? null,

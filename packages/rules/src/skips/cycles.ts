@@ -48,6 +48,15 @@ function costOf(
   return { price: amount, currency, rate, rateCurrency };
 }
 
+function isSameCost(a: Priced, b: Priced): boolean {
+  return (
+    a.price === b.price &&
+    a.currency === b.currency &&
+    a.rate === b.rate &&
+    a.rateCurrency === b.rateCurrency
+  );
+}
+
 function datesOf(
   month: string,
   terms: TermsHistory,
@@ -73,6 +82,10 @@ function isSubscribedOn(
 ): boolean {
   if (status === 'cancelled' && date > (cancelledAt ?? today(clock))) return false;
   return !gaps.some((gap) => date > gap.cancelledAt && date < gap.resumedAt);
+}
+
+function hasGapBetween(from: string, to: string, gaps: Subscription['gaps']): boolean {
+  return gaps.some(({ cancelledAt, resumedAt }) => cancelledAt < to && resumedAt > from);
 }
 
 /**
@@ -112,7 +125,8 @@ export function listCycles(
       dropped = true;
       continue;
     }
-    const previous = cycles[cycles.length - 1]?.chargeDate ?? '';
+    const previous = cycles[cycles.length - 1];
+    const cost = costOf(month, subscription, decided);
     cycles.push({
       subscriptionId: id,
       month,
@@ -121,9 +135,9 @@ export function listCycles(
       deadlineDate,
       closesAt,
       decision: decided?.decision ?? 'undecided',
-      cost: costOf(month, subscription, decided),
-      afterBreak:
-        dropped || gaps.some((gap) => gap.cancelledAt < chargeDate && gap.resumedAt > previous),
+      // Years of cycles then hold a few prices between them.
+      cost: previous && isSameCost(previous.cost, cost) ? previous.cost : cost,
+      afterBreak: dropped || hasGapBetween(previous?.chargeDate ?? '', chargeDate, gaps),
       record,
     });
     dropped = false;

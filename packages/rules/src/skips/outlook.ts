@@ -10,6 +10,7 @@ import { judgeSkip, skipsLeft, type SkipsLeft, type SkipVerdict } from './verdic
 
 const STRIP_MONTHS = 12;
 const STRIP_MONTHS_PAST = 3;
+const STRIP_OFFSETS = [...Array(STRIP_MONTHS).keys()];
 
 export interface SkipDrought {
   /** The undecided cycles that could not be skipped. */
@@ -107,7 +108,7 @@ export function yearStrip(box: BoxState, clock: Clock): StripMonth[] {
   const pencilled = judgePencilled(box, clock.now);
   const events = allowanceEvents(box);
   const inStrip = box.cycles.filter(({ index }) => index >= from && index < from + STRIP_MONTHS);
-  return Array.from({ length: STRIP_MONTHS }, (_, offset) => {
+  return STRIP_OFFSETS.map((offset) => {
     const month = monthAt(from + offset);
     return {
       month,

@@ -42,9 +42,18 @@ export function utcMidnight(date: string): number {
   return Date.UTC(digits(date, 0, 4), digits(date, 5, 7) - 1, dayOf(date));
 }
 
+const dates = new Map<number, string>();
+
+/** Remembered, because every box asks for the same few hundred days. */
 export function utcDate(instant: number): string {
-  const date = new Date(instant);
-  return dateIn(monthAt(date.getUTCFullYear() * 12 + date.getUTCMonth()), date.getUTCDate());
+  const day = Math.floor(instant / DAY_MS);
+  let text = dates.get(day);
+  if (text === undefined) {
+    const date = new Date(instant);
+    text = dateIn(monthAt(date.getUTCFullYear() * 12 + date.getUTCMonth()), date.getUTCDate());
+    dates.set(day, text);
+  }
+  return text;
 }
 
 export function addDays(date: string, count: number): string {

@@ -1,5 +1,5 @@
 import { zoneRules } from '@bookbox/schemas';
-import { addDays, dayOf, HOUR_MS, monthIndex, utcDate, utcMidnight } from './calendar';
+import { addDays, DAY_MS, dayOf, HOUR_MS, monthIndex, utcDate, utcMidnight } from './calendar';
 
 const MINUTE_MS = 60_000;
 
@@ -25,7 +25,11 @@ export function today(clock: Clock): string {
 /** A time that occurs twice gives its first occurrence; one that is skipped moves forward. */
 export function instantAt(date: string, zone: string, hour = 0, minute = 0): number {
   const wall = utcMidnight(date) + hour * HOUR_MS + minute * MINUTE_MS;
-  return wall + zoneRules(zone).parse(wall) * MINUTE_MS;
+  const rules = zoneRules(zone);
+  const offset = rules.utcOffset(wall - DAY_MS);
+  // `parse` walks through every change since the zone began, so it is asked only near one.
+  const isSteady = offset === rules.utcOffset(wall + DAY_MS);
+  return wall + (isSteady ? offset : rules.parse(wall)) * MINUTE_MS;
 }
 
 const dayEnds = new Map<string, Map<number, number>>();
