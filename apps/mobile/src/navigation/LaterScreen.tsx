@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lazyModule } from '../components/lazyModule';
+import { LoadingRows } from '../components/LoadingRows';
 import { NotLoaded } from '../components/NotLoaded';
 import { ScreenPage } from '../components/ScreenPage';
 import { tabPaths, type TabName } from './paths';
@@ -11,7 +12,7 @@ interface Props {
 
 export const useLaterScreens = lazyModule(() => import('./laterScreens'));
 
-/** Draws the route's screen, or an empty page while the screens are loading. */
+/** Draws the route's screen, or its outline while the screens are loading. */
 export function LaterScreen(props: Props): ReactElement {
   const { t } = useTranslation();
   const { module, failed } = useLaterScreens();
@@ -23,7 +24,7 @@ export function LaterScreen(props: Props): ReactElement {
   const tab = name in tabPaths;
   return (
     <ScreenPage tab={tab} title={tab ? t(`tabs.${name as TabName}`) : t('appName')}>
-      {failed && <NotLoaded />}
+      {failed ? <NotLoaded /> : <LoadingRows />}
     </ScreenPage>
   );
 }

@@ -84,6 +84,11 @@ async function clear(): Promise<void> {
   await remove(await notifier.held());
 }
 
+/** Asked before the Dashboard is drawn, so that its notice does not push the cards down later. */
+export function readReminderAccess(): void {
+  void inTurn(async () => useReminderStatus.setState(await notifier.access()));
+}
+
 /** Brings the device's notifications in line with the plan. */
 export function reconcileReminders(): Promise<void> {
   return inTurn(reconcile);

@@ -18,6 +18,7 @@ import { NotLoaded } from '../../components/NotLoaded';
 import { PageBanner } from '../../components/ScreenPage';
 import { Txt } from '../../components/Txt';
 import { afterPaint } from '../../state/afterPaint';
+import { readReminderAccess } from '../reminders/reconciler';
 import { DoorPage } from './DoorPage';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -62,8 +63,11 @@ function Waiting(): ReactElement {
 function Gate({ children }: PropsWithChildren): ReactElement {
   const status = useSession((session) => session.status);
   const hasPulled = useMirrorState(({ position }) => position !== undefined);
-  // Loaded ahead, since a sign-out may come with no network.
-  useEffect(() => (status === 'signedIn' ? afterPaint(useSignIn.load) : undefined), [status]);
+  useEffect(() => {
+    if (status === 'opening') readReminderAccess();
+    // Loaded ahead, since a sign-out may come with no network.
+    if (status === 'signedIn') return afterPaint(useSignIn.load);
+  }, [status]);
   if (status === 'opening') return <DoorPage />;
   if (status === 'signedOut') return <LazySignIn />;
   if (status === 'failed' || !hasPulled) return <Waiting />;
