@@ -5,7 +5,6 @@ import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveChanges, useRecord } from '../../api/records';
 import { Action, IconAction } from '../../components/Action';
-import { TickBox } from '../../components/fields/TickBox';
 import { GonePage } from '../../components/GonePage';
 import { Notice } from '../../components/Notice';
 import { ScreenPage } from '../../components/ScreenPage';
@@ -34,6 +33,8 @@ export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
   const shelve = useCallback((shelfIds: string[]) => save({ shelfIds }), [save]);
   if (!copy || !edition || !book) return <GonePage title={t('copy.title')} />;
 
+  // A tapped control is painted first, and what describes the copy follows.
+  const described = trailing?.copy.id === id ? trailing : book;
   return (
     <ScreenPage
       title={t('copy.title')}
@@ -45,9 +46,7 @@ export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
         />
       }
     >
-      <CopySummary book={book}>
-        <TickBox label={t('read')} value={copy.read} onChange={(read) => save({ read })} />
-      </CopySummary>
+      <CopySummary book={described} />
       {!edition.title && <Notice text={t('copy.waiting')} />}
       <Part title={t('badges.title')}>
         <CopyBadges key={id} copy={copy} />
@@ -61,7 +60,7 @@ export function CopyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
       <Part title={t('shelves.title')}>
         <ShelfPicker value={copy.shelfIds} onChange={shelve} />
       </Part>
-      <CopyRest book={trailing?.copy.id === id ? trailing : book} />
+      <CopyRest book={described} />
     </ScreenPage>
   );
 }

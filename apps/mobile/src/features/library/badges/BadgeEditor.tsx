@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextBox } from '../../../components/fields/TextBox';
 import { Column, Inline } from '../../../components/Flex';
+import { useAfterPaint } from '../../../state/afterPaint';
 import { EdgeKindChoice, SignedKindChoice } from './BadgeKinds';
 import { BadgeSwitch } from './BadgeSwitch';
 
@@ -24,6 +25,11 @@ export function BadgeEditor({ value, onChange, onNumberDone, error }: Props): Re
   const problem = isTyping
     ? undefined
     : numberingSchema.safeParse(value.numbered ?? '').error?.issues[0]?.message;
+  // A tile is painted before the kinds that it brings.
+  const [offersSigned, offersEdges] = [
+    useAfterPaint(value.signed),
+    useAfterPaint(value.sprayedEdges),
+  ];
   const change = (fields: Partial<Badges>): void =>
     onChange({ ...badgesOf(value), ...fields }, fields);
   return (
@@ -38,7 +44,9 @@ export function BadgeEditor({ value, onChange, onNumberDone, error }: Props): Re
           />
         ))}
       </Inline>
-      {value.signed && <SignedKindChoice value={value.signedKind} onChange={change} />}
+      {value.signed && offersSigned && (
+        <SignedKindChoice value={value.signedKind} onChange={change} />
+      )}
       {value.numbered !== null && (
         <TextBox
           label={t('badges.number')}
@@ -56,7 +64,9 @@ export function BadgeEditor({ value, onChange, onNumberDone, error }: Props): Re
           }}
         />
       )}
-      {value.sprayedEdges && <EdgeKindChoice value={value.edgeKind} onChange={change} />}
+      {value.sprayedEdges && offersEdges && (
+        <EdgeKindChoice value={value.edgeKind} onChange={change} />
+      )}
     </Column>
   );
 }

@@ -1,14 +1,24 @@
 import type { Book } from '@bookbox/rules';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord } from '../../../api/records';
+import { saveChanges, useRecord } from '../../../api/records';
+import { TickBox } from '../../../components/fields/TickBox';
 import { Column, Inline } from '../../../components/Flex';
 import { Txt } from '../../../components/Txt';
 import { BadgeRow } from '../badges/BadgeRow';
 import { titleLabel } from '../bookLabels';
 import { CopyCover } from '../CopyCover';
 
-export function CopySummary({ book, children }: PropsWithChildren<{ book: Book }>): ReactElement {
+function ReadTick({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('library');
+  const save = (read: boolean): void =>
+    void saveChanges([{ op: 'put', kind: 'copies', id, fields: { read } }]);
+  return (
+    <TickBox label={t('read')} value={useRecord('copies', id)?.read ?? false} onChange={save} />
+  );
+}
+
+export const CopySummary = memo(function CopySummary({ book }: { book: Book }): ReactElement {
   const { t } = useTranslation('library');
   const { edition, copy } = book;
   const series = useRecord('series', edition.seriesId)?.name;
@@ -29,8 +39,8 @@ export function CopySummary({ book, children }: PropsWithChildren<{ book: Book }
           ) : null}
         </Column>
         <BadgeRow badges={copy} />
-        {children}
+        <ReadTick id={copy.id} />
       </Column>
     </Inline>
   );
-}
+});
