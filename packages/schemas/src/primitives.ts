@@ -10,17 +10,17 @@ export const idSchema = z.string().regex(/^[\w:.-]{1,100}$/, 'Not a valid id');
 
 /** Required text, trimmed. */
 export function textSchema(max: number = TEXT_LIMITS.name): z.ZodString {
-  return optionalTextSchema(max).min(1, 'This cannot be empty');
+  return optionalTextSchema(max).check(z.minLength(1, 'This cannot be empty'));
 }
 
 /** Text that may be empty, trimmed. */
 export function optionalTextSchema(max: number = TEXT_LIMITS.name): z.ZodString {
-  return z.string().trim().max(max, `Use at most ${max} characters`);
+  return z.string().check(z.trim(), z.maxLength(max, `Use at most ${max} characters`));
 }
 
 export function wholeNumberSchema(min: number, max: number): z.ZodNumber {
   const message = `Enter a whole number from ${min} to ${max}`;
-  return z.number(message).int(message).min(min, message).max(max, message);
+  return z.int(message).check(z.gte(min, message), z.lte(max, message));
 }
 
 /** A calendar day, `yyyy-mm-dd`, with no zone of its own. */

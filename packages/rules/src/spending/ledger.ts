@@ -70,6 +70,14 @@ export function spendingIn(period: string, ledger: Ledger, settings: MoneySettin
   };
 }
 
+/** What every skip has saved. */
+export function savedInAll(ledger: Ledger, settings: MoneySettings): Total {
+  return totalOf(
+    [...ledger.values()].flatMap(({ cycles }) => costsByOutcome(cycles).saved),
+    settings,
+  );
+}
+
 export interface BoxSpending extends Split {
   subscription: Subscription;
 }

@@ -1,5 +1,5 @@
 import { space } from '@bookbox/design';
-import { formatTotal, isZeroTotal, monthOf, spendingIn, today } from '@bookbox/rules';
+import { formatTotal, isZeroTotal, monthOf, savedInAll, spendingIn, today } from '@bookbox/rules';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,7 +20,7 @@ function Totals(): ReactElement | null {
   const settings = useSettings();
   const month = monthOf(today(useClock()));
   const spent = useMemo(() => spendingIn(month, ledger, settings).spent, [month, ledger, settings]);
-  const saved = useMemo(() => spendingIn('', ledger, settings).boxes.saved, [ledger, settings]);
+  const saved = useMemo(() => savedInAll(ledger, settings), [ledger, settings]);
   if (isZeroTotal(spent) && isZeroTotal(saved)) return null;
   return (
     <Inline wrap top gap="md">
