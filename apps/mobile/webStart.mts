@@ -3,7 +3,7 @@ import type { Plugin } from 'vite';
 
 /** Imported, but of no use in a browser. Each becomes an empty module. */
 const UNUSED = [
-  /^intl-pluralrules$/,
+  /^(intl-pluralrules|react-native-get-random-values)$/,
   // The tabs use it only where it is switched on.
   /^react-native-screens$/,
   // `Animated` carries both lists, which the app does not draw.

@@ -33,9 +33,11 @@ const READ_STATUSES = ['read', 'finished', 'completed'];
 
 function readBook(row: TableRow, table: ImportTable, mapping: ColumnMapping): ImportedBook | null {
   const cell = (field: ImportField, limit: number = TEXT_LIMITS.name): string => {
-    const text = (row.cells[mapping[field] ?? -1] ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
+    const at = mapping[field];
+    if (at == null) return '';
+    const text = (row.cells[at] ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
     if (text.length <= limit) return text;
-    const column = table.headers[mapping[field] ?? -1];
+    const column = table.headers[at];
     throw new ImportRefusal(`Row ${row.number} has over ${limit} characters under “${column}”.`);
   };
 

@@ -77,6 +77,12 @@ test('ids come from the system’s random bytes on an engine that has no crypto'
   }
 });
 
+test('ids stay whole and distinct past one batch of random bytes', () => {
+  const { randomId } = load('randomId', {});
+  const ids = Array.from({ length: 1000 }, randomId);
+  expect(new Set(ids.filter((id) => /^[\da-f-]{36}$/.test(id))).size).toBe(1000);
+});
+
 test('the network is judged by our own server, and no other host is asked, even once stopped', async () => {
   jest.useFakeTimers();
   const fetch = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('No route'));

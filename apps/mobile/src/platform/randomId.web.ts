@@ -1,3 +1,0 @@
-import { v4 } from 'uuid';
-
-export const randomId = (): string => v4();
