@@ -31,16 +31,18 @@ export function useZone(): string {
 /** Keeps the clock running until the returned function is called. */
 export function runClock(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const wind = (): void => {
+  const wind = (now: number): void => {
     clearTimeout(timer);
-    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+    timer = setTimeout(tick, MINUTE_MS - (now % MINUTE_MS));
   };
   const tick = (): void => {
-    clockStore.setState({ now: Date.now(), zone: deviceZone() });
-    wind();
+    const now = Date.now();
+    clockStore.setState({ now, zone: deviceZone() });
+    wind(now);
   };
   // At the start it has just been set, and a tick would draw the first screen twice.
-  if (minuteOf(clockStore.getState().now) === minuteOf(Date.now())) wind();
+  const started = Date.now();
+  if (minuteOf(clockStore.getState().now) === minuteOf(started)) wind(started);
   else tick();
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && tick());
   return () => {
