@@ -12,6 +12,7 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+/** Made once, so that `ready` does not draw every route again. */
 const stack = (
   <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
     <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -26,10 +26,8 @@ export function BadgeEditor({ value, onChange, onNumberDone, error }: Props): Re
     ? undefined
     : numberingSchema.safeParse(value.numbered ?? '').error?.issues[0]?.message;
   // A tile is painted before the kinds that it brings.
-  const [offersSigned, offersEdges] = [
-    useAfterPaint(value.signed),
-    useAfterPaint(value.sprayedEdges),
-  ];
+  const offersSigned = useAfterPaint(value.signed);
+  const offersEdges = useAfterPaint(value.sprayedEdges);
   const change = (fields: Partial<Badges>): void =>
     onChange({ ...badgesOf(value), ...fields }, fields);
   return (
