@@ -30,10 +30,18 @@ body {
 #root {
   display: flex;
 }
-/* The navigators hide a screen with display: none, or leave it drawn under the next. This keeps
-   its layout for a quick return, and takes it out of painting and of the keyboard's reach. */
-div[aria-hidden='true']:has(main) {
-  display: flex !important;
+.scenes {
+  position: relative;
+  flex: 1;
+}
+.scene {
+  position: absolute;
+  inset: 0;
+  contain: strict;
+}
+/* Keeps its layout for a quick return, and is out of painting and of the keyboard's reach. */
+.scene[aria-hidden='true'] {
+  z-index: -1;
   content-visibility: hidden;
 }
 
@@ -53,6 +61,10 @@ div[aria-hidden='true']:has(main) {
   flex-shrink: 0;
   align-content: flex-start;
   align-items: stretch;
+}
+:where(.plain-scroll) {
+  flex: 1 1 auto;
+  overflow: hidden auto;
 }
 :where(.plain-text) {
   font-weight: normal;

@@ -7,8 +7,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard, PlainScroll, PlainView } from '../platform/plainViews';
 import { useAfterPaint } from '../state/afterPaint';
 import { PresenceContext } from '../state/inView';
 import { themed } from '../theme/palette';
@@ -43,28 +44,19 @@ export function ScreenPage({ fill, footer, children, ...header }: Props): ReactE
   // On a tab, the tab bar or the rail has taken the bottom and left insets.
   const edges = header.tab ? {} : { paddingBottom: bottom, paddingLeft: left };
   return (
-    <View role="main" style={[styles.ground, { paddingTop: top, paddingRight: right }, edges]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+    <PlainView role="main" style={[styles.ground, { paddingTop: top, paddingRight: right }, edges]}>
+      <AboveKeyboard style={styles.column}>
         <TitleBar {...header} />
         {useContext(PageBanner)}
-        <View style={styles.fill}>
+        <PlainView style={styles.fill}>
           <AfterOpening>
-            {fill ? (
-              children
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
+            {fill ? children : <PlainScroll contentStyle={styles.content}>{children}</PlainScroll>}
           </AfterOpening>
           <ToastStack />
-        </View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
-    </View>
+        </PlainView>
+        {footer ? <PlainView style={styles.footer}>{footer}</PlainView> : null}
+      </AboveKeyboard>
+    </PlainView>
   );
 }
 
@@ -72,7 +64,7 @@ const useStyles = themed((palette) =>
   StyleSheet.create({
     ground: { flex: 1, backgroundColor: palette.ground },
     column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
-    fill: { flex: 1 },
+    fill: { position: 'relative', flex: 1 },
     content: {
       gap: space.page,
       paddingHorizontal: space.page,

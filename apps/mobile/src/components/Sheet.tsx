@@ -2,8 +2,9 @@ import { corners, space } from '@bookbox/design';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard, PlainScroll, PlainView } from '../platform/plainViews';
 import { themed } from '../theme/palette';
 import { IconAction } from './Action';
 import { Inline } from './Flex';
@@ -29,24 +30,19 @@ export function Sheet({ title, footer, onClose, children }: Props): ReactElement
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.veil, { paddingTop: top + space.xxl }]}
-      >
+      <AboveKeyboard style={[styles.veil, { paddingTop: top + space.xxl }]}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+        <PlainView style={[styles.sheet, { paddingBottom: bottom }]}>
           <Inline spread style={styles.header}>
             <Txt type="heading" role="heading" aria-level={2}>
               {title}
             </Txt>
             <IconAction kind="quiet" icon={X} label={t('close')} onPress={onClose} />
           </Inline>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.content}>{footer}</View> : null}
-        </View>
-      </KeyboardAvoidingView>
+          <PlainScroll contentStyle={styles.content}>{children}</PlainScroll>
+          {footer ? <PlainView style={styles.content}>{footer}</PlainView> : null}
+        </PlainView>
+      </AboveKeyboard>
     </Modal>
   );
 }
@@ -60,6 +56,7 @@ const useStyles = themed((palette) =>
       backgroundColor: palette.veil,
     },
     sheet: {
+      position: 'relative',
       width: '100%',
       maxWidth: 560,
       flexShrink: 1,

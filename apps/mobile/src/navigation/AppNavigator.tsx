@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createStack } from '../platform/navigators';
 import { themed } from '../theme/palette';
 import { BackgroundWork } from './BackgroundWork';
 import { LaterScreen } from './LaterScreen';
@@ -10,7 +10,7 @@ import { stackPaths } from './paths';
 import { screenLayout } from './screenLayout';
 import { TabNavigator } from './TabNavigator';
 
-const Stack = createNativeStackNavigator();
+const Stack = createStack();
 
 /** Made once, so that `ready` does not draw every route again. */
 const stack = (

@@ -8,11 +8,12 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Glyph } from '../components/Glyph';
 import { Touch } from '../components/Touch';
 import { Txt } from '../components/Txt';
 import { useTrailingBoxes } from '../features/skips/useBoxes';
+import { PlainView } from '../platform/plainViews';
 import { useClock } from '../state/clock';
 import { themed } from '../theme/palette';
 import type { TabName } from './paths';
@@ -53,16 +54,16 @@ export const TabButton = memo(function TabButton({
       onPress={() => onSelect(name)}
       style={styles.tab}
     >
-      <View style={[styles.icon, selected && styles.selected]}>
+      <PlainView style={[styles.icon, selected && styles.selected]}>
         <Glyph icon={ICONS[name]} ink={ink} size={21} />
         {count > 0 && (
-          <View style={styles.count}>
+          <PlainView style={styles.count}>
             <Txt type="tiny" ink="onFill" centred maxFontSizeMultiplier={1.3}>
               {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
             </Txt>
-          </View>
+          </PlainView>
         )}
-      </View>
+      </PlainView>
       <Txt type="tiny" ink={ink} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
         {label}
       </Txt>
@@ -77,7 +78,12 @@ export const DecisionsTabButton = memo(function DecisionsTabButton(props: Props)
 const useStyles = themed((palette) =>
   StyleSheet.create({
     tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
-    icon: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: corners.round },
+    icon: {
+      position: 'relative',
+      paddingHorizontal: space.md,
+      paddingVertical: space.xs,
+      borderRadius: corners.round,
+    },
     selected: { backgroundColor: palette.accent.wash },
     count: {
       position: 'absolute',

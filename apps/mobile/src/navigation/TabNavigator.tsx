@@ -1,14 +1,14 @@
 import { RAIL_FROM_WIDTH } from '@bookbox/design';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { createTabs } from '../platform/navigators';
 import { DashboardScreen } from '../screens/skips/DashboardScreen';
 import { LaterScreen } from './LaterScreen';
 import { tabPaths } from './paths';
 import { screenLayout } from './screenLayout';
 import { TabStrip } from './TabStrip';
 
-const Tabs = createBottomTabNavigator();
+const Tabs = createTabs();
 
 export function TabNavigator(): ReactElement {
   const rail = useWindowDimensions().width >= RAIL_FROM_WIDTH;

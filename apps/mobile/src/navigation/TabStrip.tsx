@@ -1,7 +1,8 @@
 import { space } from '@bookbox/design';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useCallback, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PlainView } from '../platform/plainViews';
 import { themed } from '../theme/palette';
 import type { TabName } from './paths';
 import { DecisionsTabButton, TabButton } from './TabButton';
@@ -18,8 +19,8 @@ export function TabStrip({ state, navigation, insets, rail }: Props): ReactEleme
     ? [styles.rail, { paddingTop: insets.top + space.md, paddingLeft: insets.left }]
     : [styles.bar, { paddingBottom: insets.bottom }];
   return (
-    <View role="navigation" style={frame}>
-      <View role="tablist" style={rail ? styles.railTabs : styles.barTabs}>
+    <PlainView role="navigation" style={frame}>
+      <PlainView role="tablist" style={rail ? styles.railTabs : styles.barTabs}>
         {state.routes.map((route, index) => {
           const Tab = route.name === 'Decisions' ? DecisionsTabButton : TabButton;
           return (
@@ -31,8 +32,8 @@ export function TabStrip({ state, navigation, insets, rail }: Props): ReactEleme
             />
           );
         })}
-      </View>
-    </View>
+      </PlainView>
+    </PlainView>
   );
 }
 

@@ -15,6 +15,10 @@ export type PlainTextProps = AccessibilityProps &
     | 'testID'
   >;
 
+export interface PlainScrollProps extends Pick<ViewProps, 'children'> {
+  contentStyle: ViewProps['style'];
+}
+
 export interface PlainButtonProps extends PlainViewProps {
   disabled?: boolean;
   onPress?(): void;

@@ -2,17 +2,31 @@
 // These are its bare elements, with the base styles in assets/web.css.
 import type { ReactNode } from 'react';
 import { Pressable, unstable_createElement as element } from 'react-native-web';
-import type { PlainButtonProps, PlainTextProps, PlainViewProps } from './plainViews.types';
+import type {
+  PlainButtonProps,
+  PlainScrollProps,
+  PlainTextProps,
+  PlainViewProps,
+} from './plainViews.types';
 
 const cssClass = (name: string): object => ({ $$css: true, [name]: name });
 const VIEW = cssClass('plain-view');
 const TEXT = cssClass('plain-text');
 const ONE_LINE = cssClass('one-line');
 const LINES = cssClass('some-lines');
+const SCROLL = cssClass('plain-scroll');
 const BUTTON = cssClass('plain-button');
 
 export function PlainView({ accessible, style, ...rest }: PlainViewProps): ReactNode {
   return element('div', { ...rest, style: [VIEW, style] });
+}
+
+/** A browser makes room for its keyboard by itself. */
+export const AboveKeyboard = PlainView;
+
+export function PlainScroll({ contentStyle, children }: PlainScrollProps): ReactNode {
+  const content = element('div', { children, style: [VIEW, contentStyle] });
+  return element('div', { children: content, style: [VIEW, SCROLL] });
 }
 
 export function PlainText(props: PlainTextProps): ReactNode {

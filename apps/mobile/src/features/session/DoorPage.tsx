@@ -2,13 +2,14 @@ import { space } from '@bookbox/design';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Column } from '../../components/Flex';
 import { Glyph } from '../../components/Glyph';
 import { Panel } from '../../components/Panel';
 import { ToastStack } from '../../components/ToastStack';
 import { Txt } from '../../components/Txt';
+import { AboveKeyboard, PlainScroll } from '../../platform/plainViews';
 import { themed } from '../../theme/palette';
 
 /** The frame of what shows before the navigator does. With no children it is only the ground. */
@@ -18,8 +19,8 @@ export function DoorPage({ children }: PropsWithChildren): ReactElement {
   return (
     <SafeAreaView role="main" style={styles.ground}>
       {children ? (
-        <KeyboardAvoidingView behavior="padding" style={styles.ground}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <AboveKeyboard style={styles.ground}>
+          <PlainScroll contentStyle={styles.content}>
             <Column gap="xs">
               <Panel tone="accent" style={styles.mark}>
                 <Glyph icon={BookCheck} ink="accent" size={28} />
@@ -30,9 +31,9 @@ export function DoorPage({ children }: PropsWithChildren): ReactElement {
               <Txt ink="faint">{t('session:tagline')}</Txt>
             </Column>
             {children}
-          </ScrollView>
+          </PlainScroll>
           <ToastStack />
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       ) : null}
     </SafeAreaView>
   );
