@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="dark light" />
     <title>Book Box</title>
-    <link rel="icon" href="./assets/icon.svg" type="image/svg+xml" />
+    <link rel="icon" href="./assets/icon.png" />
     <link rel="preload" href="./assets/fonts/Geist-Regular.ttf" as="font" crossorigin />
     <link rel="preload" href="./assets/fonts/Geist-SemiBold.ttf" as="font" crossorigin />
     <link rel="preload" href="./assets/fonts/GeistMono-Medium.ttf" as="font" crossorigin />

@@ -4,8 +4,6 @@ import type { Plugin } from 'vite';
 /** Imported, but of no use in a browser. Each becomes an empty module. */
 const UNUSED = [
   /^(intl-pluralrules|react-native-get-random-values)$/,
-  // The tabs use it only where it is switched on.
-  /^react-native-screens$/,
   // `Animated` carries both lists, which the app does not draw.
   /\/components\/Animated(Flat|Section)List(\.js)?$/,
 ];
@@ -17,6 +15,23 @@ const leaveOutUnused: Plugin = {
   enforce: 'pre',
   resolveId: { filter: { id: UNUSED }, handler: () => EMPTY },
   load: (id) => (id === EMPTY ? 'export default null' : undefined),
+};
+
+/**
+ * Reanimated is loaded by `require`, so the bundler runs whatever it imports whole. With a copy of
+ * its own of react-native-web's index, the start runs only the components that it draws.
+ */
+const indexForReanimated: Plugin = {
+  name: 'index-for-reanimated',
+  enforce: 'pre',
+  resolveId: {
+    filter: { id: /^react-native(-web)?$/ },
+    async handler(source, importer = '') {
+      if (!/node_modules[\\/]react-native-(reanimated|worklets)[\\/]/.test(importer)) return;
+      const index = await this.resolve(source, importer);
+      return index && { ...index, id: `${index.id}?copy` };
+    },
+  },
 };
 
 /** Chrome then compiles each file in the background as it loads, not bit by bit on the main thread. */
@@ -44,4 +59,4 @@ export const startGroups = Object.entries({
   app: /./,
 }).map(([name, test]) => ({ name, test, tags: ['$initial' as const] }));
 
-export const startPlugins = [leaveOutUnused, compileEagerly];
+export const startPlugins = [leaveOutUnused, indexForReanimated, compileEagerly];

@@ -1,4 +1,4 @@
-import { countToAnswer, type BoxState } from '@bookbox/rules';
+import { countToAnswer } from '@bookbox/rules';
 import { useNavigation } from '@react-navigation/native';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,14 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { IconAction } from '../../components/Action';
 import { Blank } from '../../components/Blank';
 import { ScreenPage } from '../../components/ScreenPage';
-import { PageList } from '../../components/PageList';
-import { BoxCard } from '../../features/dashboard/BoxCard';
-import { DashboardTop } from '../../features/dashboard/DashboardTop';
+import { BoxCards } from '../../features/dashboard/BoxCards';
 import { useBoxes } from '../../features/skips/useBoxes';
 import { useClock } from '../../state/clock';
-
-const keyOf = (box: BoxState): string => box.subscription.id;
-const renderBox = ({ item }: { item: BoxState }): ReactElement => <BoxCard box={item} />;
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation(['skips', 'common']);
@@ -39,12 +34,9 @@ export function DashboardScreen(): ReactElement {
         )
       }
     >
-      <PageList
-        data={boxes}
-        keyExtractor={keyOf}
-        renderItem={renderBox}
-        ListHeaderComponent={DashboardTop}
-        ListEmptyComponent={
+      <BoxCards
+        boxes={boxes}
+        empty={
           <Blank
             icon={Package}
             title={t('dashboard.emptyTitle')}
