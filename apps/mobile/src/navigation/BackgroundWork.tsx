@@ -1,17 +1,24 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { runPhotoUpkeep } from '../api/photos/upkeep';
+import { readRecords } from '../api/records';
 import { useReminders } from '../features/reminders/useReminders';
 import { useLookUps } from '../features/scan/useLookUps';
-import { afterPaint } from '../state/afterPaint';
+import { useAfterPaint } from '../state/afterPaint';
 import { runClock } from '../state/clock';
 import { useLaterScreens } from './LaterScreen';
 
+/** What the first screen does not wait for: the other screens, and the library's records. */
+function AfterStart(): null {
+  useLaterScreens();
+  useEffect(() => void readRecords('copies'), []);
+  useLookUps();
+  return null;
+}
+
 /** What runs for as long as someone is signed in, whichever screen is showing. */
-export function BackgroundWork(): null {
-  useEffect(() => afterPaint(useLaterScreens.load), []);
+export function BackgroundWork(): ReactNode {
   useEffect(runClock, []);
   useEffect(runPhotoUpkeep, []);
   useReminders();
-  useLookUps();
-  return null;
+  return useAfterPaint(true, false) && <AfterStart />;
 }

@@ -61,6 +61,31 @@ test('a large import is stored in small rows, resumes its download and leaves ed
   expect(b.disk.written).toBeLessThan(2000);
 });
 
+test('a start parses a kind only when it is read, and then shows every later change', async () => {
+  const world = createWorld();
+  const [a] = await world.pair();
+  const title = 'Tab\tand\nline';
+  await a.save(...books(3, title));
+  await a.sync();
+  await a.save({ op: 'delete', kind: 'editions', id: 'e0' });
+  await a.sync();
+  await a.save({ op: 'put', kind: 'editions', id: 'e1', fields: { author: 'Le Guin' } });
+
+  const parse = vi.spyOn(JSON, 'parse');
+  const parsedLists = () => parse.mock.calls.filter(([text]) => text.startsWith('[{"id":"e0"'));
+  const restarted = await world.start(a);
+  expect(restarted.rows('subscriptions')).toHaveLength(1);
+  await restarted.save(editBox({ price: 1 }));
+  expect(parsedLists()).toHaveLength(0);
+  expect(restarted.rows('editions')).toMatchObject([
+    { id: 'e1', title, author: 'Le Guin' },
+    { id: 'e2', title },
+  ]);
+  expect(restarted.state().tables.editions).toBe(restarted.state().tables.editions);
+  expect(parsedLists()).toHaveLength(1);
+  parse.mockRestore();
+});
+
 test('two tabs that save, sync and compact at once lose nothing', async () => {
   const world = createWorld();
   const one = await world.addDevice();
@@ -95,7 +120,7 @@ test('forgetting the records keeps unsent edits and nothing else', async () => {
 test('a store from a newer release is refused and left untouched', async () => {
   const world = createWorld();
   const [a] = await world.pair();
-  a.disk.rows.set('account/head', '{"format":2}');
+  a.disk.rows.set('account/head', '{"format":3}');
   const before = new Map(a.disk.rows);
   await expect(a.start()).rejects.toThrow(NewerFormatError);
   await expect(a.save(addShelf('Fantasy'))).rejects.toThrow(NewerFormatError);

@@ -1,4 +1,4 @@
-import type { Priced, Subscription } from '@bookbox/schemas';
+import type { Edition, Preorder, Priced, Subscription } from '@bookbox/schemas';
 import {
   costsByOutcome,
   splitByDecision,
@@ -11,7 +11,8 @@ import type { BoxState, Cycle } from '../skips';
 import { monthOf } from '../time/calendar';
 import { isPaidFor, priceOfPreorder, type PreorderEntry } from './preorders';
 
-export interface PreorderCharge extends PreorderEntry {
+export interface PreorderCharge {
+  preorder: Preorder;
   cost: Priced;
 }
 
@@ -25,7 +26,7 @@ export type Ledger = ReadonlyMap<string, LedgerPage>;
 
 export function buildLedger(
   boxes: readonly Pick<BoxState, 'cycles'>[],
-  preorders: readonly PreorderEntry[],
+  preorders: readonly Preorder[],
 ): Ledger {
   const ledger = new Map<string, LedgerPage>();
   const pageOf = (month: string): LedgerPage => {
@@ -36,12 +37,12 @@ export function buildLedger(
   for (const box of boxes) {
     for (const cycle of box.cycles) pageOf(cycle.month).cycles.push(cycle);
   }
-  for (const entry of preorders) {
-    const { status, orderedAt, expectedAt } = entry.preorder;
-    const cost = priceOfPreorder(entry.preorder);
+  for (const preorder of preorders) {
+    const { status, orderedAt, expectedAt } = preorder;
+    const cost = priceOfPreorder(preorder);
     const date = orderedAt ?? expectedAt;
     if (!isPaidFor(status) || !cost || !date) continue;
-    pageOf(monthOf(date)).preorders.push({ ...entry, cost });
+    pageOf(monthOf(date)).preorders.push({ preorder, cost });
   }
   return ledger;
 }
@@ -104,10 +105,14 @@ export function spendingByBox(
 /** Dearest first. */
 export function spendingByPreorder(
   charges: readonly PreorderCharge[],
+  editions: ReadonlyMap<string, Edition>,
   settings: MoneySettings,
 ): (PreorderEntry & { spent: Total })[] {
   return charges
-    .map(({ cost, ...entry }) => ({ ...entry, spent: totalOf([cost], settings) }))
+    .flatMap(({ preorder, cost }) => {
+      const edition = editions.get(preorder.editionId);
+      return edition ? [{ preorder, edition, spent: totalOf([cost], settings) }] : [];
+    })
     .sort((a, b) => b.spent.amount - a.spent.amount);
 }
 

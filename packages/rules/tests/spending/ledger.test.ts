@@ -13,8 +13,8 @@ import {
 import { box, dollars, order, row } from './records';
 
 test('only ordered, shipped and received preorders cost anything, in the month of the order', () => {
-  const orders = PREORDER_STATUSES.map((status) =>
-    order(status, { status, expectedAt: '2027-03-01' }),
+  const orders = PREORDER_STATUSES.map(
+    (status) => order(status, { status, expectedAt: '2027-03-01' }).preorder,
   );
   const ledger = buildLedger([], orders);
   expect(spendingIn('2027-01', ledger, dollars).spent.amount).toBe(3 * 4500);
@@ -34,7 +34,7 @@ test('a year is the sum of its months, and of its boxes and preorders', async ()
       const boxes = histories.map(([decisions, cost], at) => box(`b${at}`, decisions, cost));
       const ledger = buildLedger(
         boxes,
-        prices.map((cost, at) => order(`p${at}`, cost)),
+        prices.map((cost, at) => order(`p${at}`, cost).preorder),
       );
       const year = spendingIn('2027', ledger, dollars);
       const byBox = spendingByBox(
@@ -62,7 +62,10 @@ test('a missing rate is reported even when its only cycles are skipped or undeci
 });
 
 test('periods run from the first charge to the last decided one', () => {
-  const ledger = buildLedger([box('a', ['keep'])], [order('p', { orderedAt: '2027-04-02' })]);
+  const ledger = buildLedger(
+    [box('a', ['keep'])],
+    [order('p', { orderedAt: '2027-04-02' }).preorder],
+  );
   const around = (month: string, unit: 'month' | 'year') =>
     neighbourMonths(month, unit, ledger, '2027-01');
   expect(around('2026-10', 'month')).toEqual({ back: null, forward: '2026-11' });

@@ -1,12 +1,13 @@
 import type { KeyValueStorage } from '../../platform/storage.types';
+import { type Entry, entryToLine, lineToEntry } from './entries';
 
 /** Raise it when a stored entry changes shape, and convert older ones when they are read. */
-const DEVICE_FORMAT = 1;
+const DEVICE_FORMAT = 2;
 
 /** In UTF-16 units. Android cannot read a row above 2 MB. */
 const PART_LENGTH = 250_000;
 
-/** The journal is the text of the parts from `first` up to `next`: one JSON entry a line. */
+/** The journal is the text of the parts from `first` up to `next`: one entry a line. */
 interface Head {
   format: number;
   first: number;
@@ -15,7 +16,7 @@ interface Head {
 
 export class NewerFormatError extends Error {}
 
-export interface Journal<Entry> {
+export interface Journal {
   /** Takes in what other tabs have written. */
   catchUp(): Promise<void>;
   /** Writes `plan()`'s entry whole or not at all, then applies it. `plan` sees the latest state. */
@@ -42,11 +43,11 @@ function splitText(text: string): string[] {
  * An append-only log, so that a write costs only its own size. Tabs share it by moving the head
  * with a guarded write. `apply` gets each entry once, in order; `anew` says to start from nothing.
  */
-export function openJournal<Entry>(
+export function openJournal(
   storage: KeyValueStorage,
   scope: string,
   apply: (entries: Entry[], anew: boolean) => void,
-): Journal<Entry> {
+): Journal {
   const headKey = `${scope}head`;
   const partPrefix = `${scope}part/`;
   const empty: Head = { format: DEVICE_FORMAT, first: 0, next: 0 };
@@ -74,7 +75,7 @@ export function openJournal<Entry>(
     // Another tab has compacted the journal since its head was read.
     if (parts.includes(null)) return catchUp(text);
     const lines = parts.join('').split('\n').slice(0, -1);
-    const entries = lines.map((line): Entry => JSON.parse(line));
+    const entries = lines.map(lineToEntry);
     [head, headText] = [latest, text];
     apply(entries, anew);
   }
@@ -83,7 +84,7 @@ export function openJournal<Entry>(
     await catchUp();
     const entry = plan();
     if (entry === undefined) return;
-    const parts = splitText(`${JSON.stringify(entry)}\n`);
+    const parts = splitText(`${entryToLine(entry)}\n`);
     const first = replaces ? head.next : head.first;
     const latest: Head = { format: DEVICE_FORMAT, first, next: head.next + parts.length };
     const text = JSON.stringify(latest);

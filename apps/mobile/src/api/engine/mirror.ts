@@ -1,26 +1,10 @@
-import { type Account, type Change, type EditBatch, hasValues } from '@bookbox/schemas';
+import { type Change, type EditBatch, hasValues } from '@bookbox/schemas';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../../platform/storage.types';
+import type { Entry, Position } from './entries';
 import { type Journal, openJournal } from './journal';
 import { prepareEdits, runsOf } from './prepare';
-import { type Delta, LayeredTables, type Tables } from './tables';
-
-/** How far this device has got. */
-export interface Position {
-  cursor: string;
-  time: number;
-  stamp: number;
-  account: Account;
-}
-
-/** One atomic step, applied in the order of these fields. */
-interface Entry {
-  reset?: boolean;
-  deltas?: Delta[];
-  position?: Position;
-  settled?: string[];
-  queued?: EditBatch[];
-}
+import { LayeredTables, type Tables } from './tables';
 
 export interface MirrorState {
   /** Undefined until the first pull has finished. */
@@ -52,7 +36,7 @@ function keepAccount(old: Position | undefined, position: Position): Position {
 /** An account's records and its queue of edits. Nothing shows in `state` before it is on disk. */
 export class Mirror {
   readonly state: StoreApi<MirrorState> = createStore(() => EMPTY_MIRROR);
-  readonly journal: Journal<Entry>;
+  readonly journal: Journal;
   private tables = new LayeredTables();
   private queue = new Map<string, EditBatch>();
   /** Rows and edits in the journal, the superseded ones included. */
@@ -60,7 +44,7 @@ export class Mirror {
   private snapshotParts = 0;
 
   constructor(private options: MirrorOptions) {
-    this.journal = openJournal<Entry>(options.storage, options.scope, (entries, anew) => {
+    this.journal = openJournal(options.storage, options.scope, (entries, anew) => {
       if (anew) this.written = 0;
       this.apply(anew ? [{ reset: true, settled: [...this.queue.keys()] }, ...entries] : entries);
     });

@@ -10,7 +10,17 @@ import {
 
 export type Table = ReadonlyMap<string, AnyRow>;
 export type Tables = Readonly<Partial<Record<RecordKind, Table>>>;
-export type Delta = Pick<ChangePage, 'records' | 'deleted'>;
+
+/** Rows from the disk stay text until their table is read, so a start parses only what it shows. */
+type Rows = AnyRow[] | { length: number; json: string };
+
+export interface Delta<Held = Rows> extends Pick<ChangePage, 'deleted'> {
+  records: Record<string, Held>;
+}
+
+export function rowsOf(rows: Rows): AnyRow[] {
+  return Array.isArray(rows) ? rows : JSON.parse(rows.json);
+}
 
 /** What the edit makes of the row: undefined while there is none, null once it is deleted. */
 export function applyEdit(row: AnyRow | null | undefined, edit: Edit): AnyRow | null | undefined {
@@ -34,22 +44,44 @@ function fillDefaults(kind: string, rows: AnyRow[]): void {
 
 /** One kind: the server's rows, with the queued edits laid over them. */
 class Layers {
-  confirmed = new Map<string, AnyRow>();
   queued = new Map<string, Edit[]>();
   stale = new Set<string>();
   shown: Table = new Map();
+  /** What the server has sent since the table was last read, oldest first. */
+  unread: { rows?: Rows; deleted?: string[] }[] = [];
+  private confirmed = new Map<string, AnyRow>();
 
   /** Rows have come while none was shown, as at the start, so there is nothing to compare. */
   private isFilling = false;
 
-  confirm(rows: AnyRow[]): void {
-    this.isFilling ||= rows.length > 0 && this.shown.size === 0;
-    for (const row of rows) this.confirmed.set(row.id, row);
-    if (!this.isFilling) for (const row of rows) this.stale.add(row.id);
+  constructor(private kind: string) {}
+
+  hasText(): boolean {
+    return this.unread.some(({ rows = [] }) => !Array.isArray(rows));
+  }
+
+  readConfirmed(): Table {
+    for (const { rows: held = [], deleted = [] } of this.unread) {
+      const rows = rowsOf(held);
+      fillDefaults(this.kind, rows);
+      this.isFilling ||= rows.length > 0 && this.shown.size === 0;
+      for (const row of rows) this.confirmed.set(row.id, row);
+      if (!this.isFilling) for (const row of rows) this.stale.add(row.id);
+      for (const id of deleted) if (this.confirmed.delete(id)) this.stale.add(id);
+    }
+    this.unread.length = 0;
+    return this.confirmed;
+  }
+
+  forgetConfirmed(): void {
+    this.unread.length = 0;
+    for (const id of this.confirmed.keys()) this.stale.add(id);
+    this.confirmed.clear();
   }
 
   /** Makes a new table only if a row differs. Rows that read the same keep their identity. */
   show(): Table {
+    this.readConfirmed();
     let next: Map<string, AnyRow> | undefined;
     if (this.isFilling) {
       this.shown = next = new Map(this.confirmed);
@@ -75,29 +107,23 @@ class Layers {
 export class LayeredTables {
   private kinds = new Map<string, Layers>();
   private shown: Tables = {};
+  private properties: PropertyDescriptorMap = {};
+  private touched = new Map<string, Layers>();
 
   private of(kind: string): Layers {
-    const layers = this.kinds.get(kind) ?? new Layers();
+    const layers = this.kinds.get(kind) ?? new Layers(kind);
+    this.touched.set(kind, layers);
     this.kinds.set(kind, layers);
     return layers;
   }
 
   confirm({ records, deleted }: Delta): void {
-    for (const [kind, rows] of Object.entries(records)) {
-      fillDefaults(kind, rows);
-      this.of(kind).confirm(rows);
-    }
-    for (const [kind, ids] of Object.entries(deleted)) {
-      const { confirmed, stale } = this.of(kind);
-      for (const id of ids) if (confirmed.delete(id)) stale.add(id);
-    }
+    for (const [kind, rows] of Object.entries(records)) this.of(kind).unread.push({ rows });
+    for (const [kind, ids] of Object.entries(deleted)) this.of(kind).unread.push({ deleted: ids });
   }
 
   forgetConfirmed(): void {
-    for (const { confirmed, stale } of this.kinds.values()) {
-      for (const id of confirmed.keys()) stale.add(id);
-      confirmed.clear();
-    }
+    for (const kind of this.kinds.keys()) this.of(kind).forgetConfirmed();
   }
 
   enqueue(edits: Edit[]): void {
@@ -118,20 +144,28 @@ export class LayeredTables {
     }
   }
 
+  /** A table that is still text becomes a getter. */
   show(): Tables {
-    for (const [kind, layers] of this.kinds) {
-      const before = layers.shown;
-      if (layers.show() !== before) this.shown = { ...this.shown, [kind]: layers.shown };
+    const before = this.properties;
+    for (const [kind, layers] of this.touched) {
+      const table = layers.hasText() ? { get: () => layers.show() } : { value: layers.show() };
+      if (table.value && table.value === before[kind]?.value) continue;
+      this.properties = { ...this.properties, [kind]: { ...table, enumerable: true } };
     }
+    this.touched.clear();
+    if (this.properties !== before) this.shown = Object.defineProperties({}, this.properties);
     return this.shown;
   }
 
   confirmedCount(): number {
-    return [...this.kinds.values()].reduce((sum, { confirmed }) => sum + confirmed.size, 0);
+    return [...this.kinds.values()].reduce((sum, layers) => sum + layers.readConfirmed().size, 0);
   }
 
   snapshot(): Delta {
-    const rows = [...this.kinds].map(([kind, { confirmed }]) => [kind, [...confirmed.values()]]);
+    const rows = [...this.kinds].map(([kind, layers]) => [
+      kind,
+      [...layers.readConfirmed().values()],
+    ]);
     return { records: Object.fromEntries(rows), deleted: {} };
   }
 }

@@ -10,7 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useRecords, useSettings } from '../../api/records';
+import { useRecordMap, useRecords, useSettings } from '../../api/records';
 import { EntryRow } from '../../components/EntryRow';
 import { Panel } from '../../components/Panel';
 import { Part } from '../../components/Part';
@@ -54,7 +54,7 @@ function BoxBreakdown({ spending }: { spending: Spending }): ReactElement | null
 function PreorderBreakdown({ spending }: { spending: Spending }): ReactElement {
   const { t } = useTranslation('spending');
   const navigation = useNavigation();
-  const charges = spendingByPreorder(spending.charges, useSettings());
+  const charges = spendingByPreorder(spending.charges, useRecordMap('editions'), useSettings());
   const unlisted = charges.length - MOST_PREORDERS;
   return (
     <Part title={t('preorders')}>

@@ -1,17 +1,12 @@
-import {
-  buildLedger,
-  perRecord,
-  type BoxState,
-  type Ledger,
-  type PreorderEntry,
-} from '@bookbox/rules';
-import { usePreorders } from '../preorders/usePreorders';
+import { buildLedger, perRecord, type BoxState, type Ledger } from '@bookbox/rules';
+import type { Preorder } from '@bookbox/schemas';
+import { useRecords } from '../../api/records';
 import { useBoxes } from '../skips/useBoxes';
 
 const ledgerOf = perRecord((boxes: readonly BoxState[]) =>
-  perRecord((preorders: readonly PreorderEntry[]) => buildLedger(boxes, preorders)),
+  perRecord((preorders: readonly Preorder[]) => buildLedger(boxes, preorders)),
 );
 
 export function useLedger(): Ledger {
-  return ledgerOf(useBoxes())(usePreorders());
+  return ledgerOf(useBoxes())(useRecords('preorders'));
 }
