@@ -1,8 +1,9 @@
-import { type Change, type EditBatch, hasValues } from '@bookbox/schemas';
+import { type Change, type Edit, type EditBatch, hasValues } from '@bookbox/schemas';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../../platform/storage.types';
 import type { Entry, Position } from './entries';
 import { type Journal, openJournal } from './journal';
+import { keepUsedEditions } from './keptEditions';
 import { prepareEdits, runsOf } from './prepare';
 import { LayeredTables, type Tables } from './tables';
 
@@ -73,15 +74,21 @@ export class Mirror {
     this.state.setState({ position, tables: this.tables.show(), queue: [...this.queue.values()] });
   }
 
+  private batchesOf(edits: Edit[], madeAt: number, seen: Position | undefined): EditBatch[] {
+    return [...runsOf(edits, () => 1, BATCH_LIMIT)].map((changes) => ({
+      id: this.options.newId(),
+      madeAt: Math.floor(madeAt),
+      after: seen?.time ?? 0,
+      changes,
+    }));
+  }
+
   /** Rejects, with nothing changed, if a change is invalid or the disk refuses. */
   save(changes: readonly Change[]): Promise<void> {
-    const { now, newId } = this.options;
-    const madeAt = Math.floor(now());
+    const madeAt = this.options.now();
     return this.journal.append(() => {
       const { tables, position } = this.state.getState();
-      const runs = [...runsOf(prepareEdits(changes, tables), () => 1, BATCH_LIMIT)];
-      const after = position?.time ?? 0;
-      const queued = runs.map((run) => ({ id: newId(), madeAt, after, changes: run }));
+      const queued = this.batchesOf(prepareEdits(changes, tables), madeAt, position);
       return queued.length ? { queued } : undefined;
     });
   }
@@ -94,9 +101,21 @@ export class Mirror {
       isCurrent = position?.cursor === from;
       const news = (at?: Position) => JSON.stringify([at?.cursor, at?.account]);
       const isNews = pulled.settled?.length || news(position) !== news(pulled.position);
-      return isCurrent && isNews ? pulled : undefined;
+      return isCurrent && isNews ? { ...pulled, queued: this.repairsFor(pulled) } : undefined;
     });
     return isCurrent;
+  }
+
+  private repairsFor(pulled: Entry): EditBatch[] | undefined {
+    const { position, queue } = this.state.getState();
+    const mayLoseEditions = pulled.reset || pulled.deltas?.some(({ deleted }) => deleted.editions);
+    if (!position || !mayLoseEditions) return undefined;
+    const { now, newId } = this.options;
+    const unsent = queue.flatMap(({ id, changes }) =>
+      pulled.settled?.includes(id) ? [] : changes,
+    );
+    const edits = keepUsedEditions(this.tables.snapshot(), pulled, unsent, newId);
+    return this.batchesOf(edits, now(), pulled.position);
   }
 
   /** Rewrites the journal once it has grown long or mostly stale, which keeps a start quick. */
