@@ -69,6 +69,15 @@ export function useRecord<K extends RecordKind>(
   return useWhileInView(useMirrorState, (state) => (id ? mapOf(state, kind).get(id) : undefined));
 }
 
+/** Unlike a read of the copy itself, it does not redraw when only the copy's own fields change. */
+export function useEditionOfCopy(copyId: string): Row<'editions'> | undefined {
+  const id = useWhileInView(
+    useMirrorState,
+    (state) => mapOf(state, 'copies').get(copyId)?.editionId,
+  );
+  return useRecord('editions', id);
+}
+
 /** Calls back after any record has changed. Returns a function that stops it. */
 export function subscribeToRecords(listener: () => void): () => void {
   return useMirrorState.subscribe(({ tables }, before) => {

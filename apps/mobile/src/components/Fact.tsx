@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { PlainView } from '../platform/plainViews';
 import { Txt, type Ink } from './Txt';
@@ -13,7 +13,14 @@ interface Props {
 }
 
 /** A captioned value. Several share a wrapping `Inline`. */
-export function Fact({ label, value, detail, ink, style, testID }: Props): ReactElement {
+export const Fact = memo(function Fact({
+  label,
+  value,
+  detail,
+  ink,
+  style,
+  testID,
+}: Props): ReactElement {
   return (
     <PlainView accessible style={[styles.fact, style]} testID={testID}>
       <Txt type="caption">{label}</Txt>
@@ -27,6 +34,6 @@ export function Fact({ label, value, detail, ink, style, testID }: Props): React
       ) : null}
     </PlainView>
   );
-}
+});
 
 const styles = StyleSheet.create({ fact: { flexGrow: 1, flexShrink: 1, gap: 2 } });

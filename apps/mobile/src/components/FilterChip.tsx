@@ -1,8 +1,9 @@
 import { corners, space, type Tone } from '@bookbox/design';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { PlainView } from '../platform/plainViews';
 import { Glyph } from './Glyph';
 import { useTints } from './tints';
@@ -18,7 +19,7 @@ interface Props extends Omit<TouchProps, 'children' | 'style'> {
   icon?: LucideIcon;
 }
 
-export function FilterChip({
+const DrawnChip = memo(function DrawnChip({
   label,
   on,
   count,
@@ -50,6 +51,11 @@ export function FilterChip({
       </PlainView>
     </Touch>
   );
+});
+
+/** Chips come in dozens, and a tap redraws only those that change. */
+export function FilterChip({ onPress, ...look }: Props): ReactElement {
+  return <DrawnChip {...look} onPress={useLatestCallback(() => onPress?.())} />;
 }
 
 const styles = StyleSheet.create({

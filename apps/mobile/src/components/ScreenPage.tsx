@@ -54,7 +54,9 @@ export function ScreenPage({ fill, footer, children, ...header }: Props): ReactE
           </AfterOpening>
           <ToastStack />
         </PlainView>
-        {footer ? <PlainView style={styles.footer}>{footer}</PlainView> : null}
+        <AfterOpening>
+          {footer ? <PlainView style={styles.footer}>{footer}</PlainView> : null}
+        </AfterOpening>
       </AboveKeyboard>
     </PlainView>
   );

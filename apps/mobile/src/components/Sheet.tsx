@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard, PlainScroll, PlainView } from '../platform/plainViews';
+import { useAfterPaint } from '../state/afterPaint';
 import { themed } from '../theme/palette';
 import { IconAction } from './Action';
 import { Inline } from './Flex';
@@ -12,16 +13,19 @@ import { Txt } from './Txt';
 
 interface Props extends PropsWithChildren {
   title: string;
+  /** For much content: the sheet opens with its title, and the rest follows a frame later. */
+  long?: boolean;
   /** Stays in view under content that scrolls. */
   footer?: ReactNode;
   onClose(): void;
 }
 
 /** A bottom sheet, open for as long as it is rendered. */
-export function Sheet({ title, footer, onClose, children }: Props): ReactElement {
+export function Sheet({ title, long, footer, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const isFilled = useAfterPaint(true, !long);
   return (
     <Modal
       transparent
@@ -39,7 +43,7 @@ export function Sheet({ title, footer, onClose, children }: Props): ReactElement
             </Txt>
             <IconAction kind="quiet" icon={X} label={t('close')} onPress={onClose} />
           </Inline>
-          <PlainScroll contentStyle={styles.content}>{children}</PlainScroll>
+          <PlainScroll contentStyle={styles.content}>{isFilled && children}</PlainScroll>
           {footer ? <PlainView style={styles.content}>{footer}</PlainView> : null}
         </PlainView>
       </AboveKeyboard>

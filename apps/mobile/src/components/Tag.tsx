@@ -1,6 +1,6 @@
 import { corners, space, type Tone } from '@bookbox/design';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { PlainView } from '../platform/plainViews';
 import { Glyph } from './Glyph';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** A status in a word or two. It cannot be tapped. */
-export function Tag({ label, tone = 'neutral', icon }: Props): ReactElement {
+export const Tag = memo(function Tag({ label, tone = 'neutral', icon }: Props): ReactElement {
   return (
     <PlainView style={[styles.tag, useTints()[tone]]}>
       {icon && <Glyph icon={icon} ink={tone} size={12} />}
@@ -23,7 +23,7 @@ export function Tag({ label, tone = 'neutral', icon }: Props): ReactElement {
       </Txt>
     </PlainView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

@@ -23,7 +23,12 @@ const BackAction = memo(function BackAction(): ReactElement {
   return <IconAction icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />;
 });
 
-export function TitleBar({ title, caption, tab, actions }: TitleBarProps): ReactElement {
+export const TitleBar = memo(function TitleBar({
+  title,
+  caption,
+  tab,
+  actions,
+}: TitleBarProps): ReactElement {
   return (
     <Inline gap="md" style={styles.header}>
       {!tab && <BackAction />}
@@ -42,7 +47,7 @@ export function TitleBar({ title, caption, tab, actions }: TitleBarProps): React
       {actions && <Inline>{actions}</Inline>}
     </Inline>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET, paddingHorizontal: space.page, paddingVertical: space.md },

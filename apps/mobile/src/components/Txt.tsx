@@ -1,5 +1,5 @@
 import { typeScale, type Palette, type Tone, type TypeStyle } from '@bookbox/design';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { PlainText } from '../platform/plainViews';
 import type { PlainTextProps } from '../platform/plainViews.types';
@@ -20,7 +20,13 @@ interface Props extends PlainTextProps {
   centred?: boolean;
 }
 
-export function Txt({ type = 'body', ink, centred, style, ...rest }: Props): ReactElement {
+export const Txt = memo(function Txt({
+  type = 'body',
+  ink,
+  centred,
+  style,
+  ...rest
+}: Props): ReactElement {
   const colour = useInks()[ink ?? (type === 'caption' ? 'faint' : 'plain')];
   return (
     <PlainText
@@ -28,7 +34,7 @@ export function Txt({ type = 'body', ink, centred, style, ...rest }: Props): Rea
       style={[styles.text, styles[type], colour, centred && styles.centred, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...typeScale,

@@ -1,11 +1,11 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createStack } from '../platform/navigators';
 import { themed } from '../theme/palette';
 import { BackgroundWork } from './BackgroundWork';
 import { LaterScreen } from './LaterScreen';
 import { links } from './links';
+import { createStack } from './navigators';
 import { stackPaths } from './paths';
 import { screenLayout } from './screenLayout';
 import { TabNavigator } from './TabNavigator';

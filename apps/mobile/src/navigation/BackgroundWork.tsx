@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { runPhotoUpkeep } from '../api/photos/upkeep';
-import { readRecords } from '../api/records';
+import { readBooks } from '../features/library/useBooks';
 import { useReminders } from '../features/reminders/useReminders';
 import { useLookUps } from '../features/scan/useLookUps';
 import { useAfterPaint } from '../state/afterPaint';
@@ -10,7 +10,7 @@ import { useLaterScreens } from './LaterScreen';
 /** What the first screen does not wait for: the other screens, and the library's records. */
 function AfterStart(): null {
   useLaterScreens();
-  useEffect(() => void readRecords('copies'), []);
+  useEffect(() => void readBooks(), []);
   useLookUps();
   return null;
 }

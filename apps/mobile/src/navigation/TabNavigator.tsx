@@ -1,9 +1,9 @@
 import { RAIL_FROM_WIDTH } from '@bookbox/design';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { createTabs } from '../platform/navigators';
 import { DashboardScreen } from '../screens/skips/DashboardScreen';
 import { LaterScreen } from './LaterScreen';
+import { createTabs } from './navigators';
 import { tabPaths } from './paths';
 import { screenLayout } from './screenLayout';
 import { TabStrip } from './TabStrip';

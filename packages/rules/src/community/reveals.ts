@@ -1,14 +1,16 @@
 import type { Box, Reveal, Subscription } from '@bookbox/schemas';
 import { perRecord } from '../library/books';
+import { foldText } from '../library/foldText';
+import { compareKeys } from '../library/names';
 import { addMonths, monthOf } from '../time/calendar';
 import { type Clock, today } from '../time/zones';
 
 /** Never by title, which would say something about a covered one. */
 const inOrder = (a: Reveal, b: Reveal): number =>
-  a.month.localeCompare(b.month) ||
-  b.kind.localeCompare(a.kind) ||
-  a.label.localeCompare(b.label) ||
-  a.id.localeCompare(b.id);
+  compareKeys(a.month, b.month) ||
+  compareKeys(b.kind, a.kind) ||
+  compareKeys(foldText(a.label), foldText(b.label)) ||
+  compareKeys(a.id, b.id);
 
 const byBox = perRecord((reveals: readonly Reveal[]) => {
   const groups = new Map<string, Reveal[]>();
@@ -48,7 +50,9 @@ export function upcomingReveals(
     }))
     .filter((group) => group.reveals.length > 0)
     .sort(
-      (a, b) => Number(b.subscribed) - Number(a.subscribed) || a.box.name.localeCompare(b.box.name),
+      (a, b) =>
+        Number(b.subscribed) - Number(a.subscribed) ||
+        compareKeys(foldText(a.box.name), foldText(b.box.name)),
     );
 }
 

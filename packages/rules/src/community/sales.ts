@@ -1,4 +1,5 @@
 import type { SaleEvent } from '@bookbox/schemas';
+import { compareKeys } from '../library/names';
 import { DAY_MS } from '../time/calendar';
 import type { Clock } from '../time/zones';
 
@@ -15,6 +16,6 @@ export function saleStage({ startsAt, endsAt }: SaleEvent, { now }: Clock): Sale
 export function listSales(sales: readonly SaleEvent[], clock: Clock, leadId?: string): SaleEvent[] {
   const others = sales
     .filter((sale) => sale.id !== leadId && saleStage(sale, clock) !== 'over')
-    .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt) || a.id.localeCompare(b.id));
+    .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt) || compareKeys(a.id, b.id));
   return [...sales.filter(({ id }) => id === leadId), ...others];
 }

@@ -1,4 +1,5 @@
 import type { Box, Waitlist } from '@bookbox/schemas';
+import { compareKeys } from '../library/names';
 import { daysBetween } from '../time/calendar';
 
 /** Fewer would mislead, and would give one collector's wait away. */
@@ -42,6 +43,6 @@ export function communityWaits(
 export function orderWaitlists(entries: readonly Waitlist[]): Waitlist[] {
   return [...entries].sort(
     (a, b) =>
-      Number(!!a.admittedAt) - Number(!!b.admittedAt) || b.joinedAt.localeCompare(a.joinedAt),
+      Number(!!a.admittedAt) - Number(!!b.admittedAt) || compareKeys(b.joinedAt, a.joinedAt),
   );
 }

@@ -1,4 +1,5 @@
 import type { Change, Copy, Edition, Preorder, PreorderStatus, Priced } from '@bookbox/schemas';
+import { compareKeys } from '../library/names';
 
 /** Wishes and cancelled orders cost nothing. */
 export function isPaidFor(status: PreorderStatus): boolean {
@@ -30,17 +31,15 @@ const STATUS_ORDER: Record<PreorderStatus, number> = {
   wishlist: 4,
 };
 
-const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
-
 function inListOrder(first: PreorderEntry, second: PreorderEntry): number {
   const [a, b] = [first.preorder, second.preorder];
   const byDate = isFinished(a.status)
-    ? compareText(b.orderedAt ?? '', a.orderedAt ?? '')
-    : compareText(a.expectedAt ?? '9', b.expectedAt ?? '9');
+    ? compareKeys(b.orderedAt ?? '', a.orderedAt ?? '')
+    : compareKeys(a.expectedAt ?? '9', b.expectedAt ?? '9');
   return (
     STATUS_ORDER[a.status] - STATUS_ORDER[b.status] ||
     byDate ||
-    compareText(first.edition.title, second.edition.title)
+    compareKeys(first.edition.title, second.edition.title)
   );
 }
 

@@ -28,15 +28,14 @@ export function SelectSheet<Value>(
   const found = wanted
     ? props.choices.filter(({ label }) => foldText(label).includes(wanted))
     : props.choices;
+  const isLong = props.choices.length >= SEARCH_FROM;
   const pick = (value: Value): void => {
     props.onClose();
     props.onChange(value);
   };
   return (
-    <Sheet title={props.label} onClose={props.onClose}>
-      {props.choices.length >= SEARCH_FROM && (
-        <SearchBox label={t('search')} value={search} onChange={setSearch} />
-      )}
+    <Sheet long={isLong} title={props.label} onClose={props.onClose}>
+      {isLong && <SearchBox label={t('search')} value={search} onChange={setSearch} />}
       <PlainView role="radiogroup" aria-label={props.label} style={styles.list}>
         {found.slice(0, MOST_LISTED).map(({ value, label }) => (
           <EntryRow

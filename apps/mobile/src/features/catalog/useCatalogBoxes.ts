@@ -1,11 +1,9 @@
-import { perRecord } from '@bookbox/rules';
+import { perRecord, sortByName } from '@bookbox/rules';
 import type { Box } from '@bookbox/schemas';
 import { useRecords } from '../../api/records';
 import type { Choice } from '../../components/fields/ChoiceBox';
 
-const byName = perRecord((boxes: readonly Box[]) =>
-  [...boxes].sort((a, b) => a.name.localeCompare(b.name)),
-);
+const byName = perRecord((boxes: readonly Box[]) => sortByName(boxes));
 
 export function useCatalogBoxes(): readonly Box[] {
   return byName(useRecords('boxes'));

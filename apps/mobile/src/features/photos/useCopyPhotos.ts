@@ -3,7 +3,7 @@ import type { Photo, SharedPhoto } from '@bookbox/schemas';
 import { useMemo } from 'react';
 import { useCommunityPhotos } from '../../api/photos/community';
 import { usePhotoImage } from '../../api/photos/images';
-import { useRecord, useRecords } from '../../api/records';
+import { useEditionOfCopy, useRecords } from '../../api/records';
 
 const NO_PHOTOS: FaceSet<Photo> = {};
 const indexOnce = perRecord(indexPhotos);
@@ -27,7 +27,7 @@ export interface ShownPhotos {
 /** The copy's own photos or, when it has none, another reader's of the same edition. */
 export function useShownPhotos(copyId: string): ShownPhotos {
   const own = useCopyPhotos(copyId);
-  const edition = useRecord('editions', useRecord('copies', copyId)?.editionId);
+  const edition = useEditionOfCopy(copyId);
   const borrowed = useCommunityPhotos(own === NO_PHOTOS ? edition : undefined);
   return useMemo(() => {
     if (borrowed.length === 0) return { faces: own, credit: null };

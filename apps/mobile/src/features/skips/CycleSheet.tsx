@@ -74,6 +74,7 @@ function Details({ box, cycle, onClose }: BoxCycle & { onClose(): void }): React
 
   return (
     <Sheet
+      long
       title={t('cycle.title', { name: box.subscription.name, month: monthLabel(cycle.month) })}
       onClose={() => void saveAndClose()}
     >

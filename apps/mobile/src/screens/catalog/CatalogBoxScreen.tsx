@@ -1,3 +1,4 @@
+import { sortByName } from '@bookbox/rules';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
@@ -20,9 +21,7 @@ export function CatalogBoxScreen({ route }: StaticScreenProps<{ id: string }>): 
   const navigation = useNavigation();
   const { id } = route.params;
   const box = useRecord('boxes', id);
-  const plans = useRecords('plans')
-    .filter(({ boxId }) => boxId === id)
-    .sort((a, b) => a.name.localeCompare(b.name));
+  const plans = sortByName(useRecords('plans').filter(({ boxId }) => boxId === id));
   const editLabel = t(useIsMaintainer() ? 'propose.editPolicy' : 'propose.policy');
   if (!box) return <GonePage title={t('title')} />;
 

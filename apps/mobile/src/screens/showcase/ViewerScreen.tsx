@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord } from '../../api/records';
+import { useEditionOfCopy } from '../../api/records';
 import { Blank } from '../../components/Blank';
 import { GonePage } from '../../components/GonePage';
 import { ScreenPage } from '../../components/ScreenPage';
@@ -15,7 +15,7 @@ export function ViewerScreen({ route }: StaticScreenProps<{ copyId: string }>): 
   const { t: libraryText } = useTranslation('library');
   const navigation = useNavigation();
   const { copyId } = route.params;
-  const edition = useRecord('editions', useRecord('copies', copyId)?.editionId);
+  const edition = useEditionOfCopy(copyId);
   const photos = useShownPhotos(copyId);
   if (!edition) return <GonePage title={t('title')} />;
 

@@ -2,6 +2,7 @@ import { BADGE_KINDS, badgesOf, hasBadge, switchBadge } from '@bookbox/rules';
 import { type Badges, numberingSchema } from '@bookbox/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { TextBox } from '../../../components/fields/TextBox';
 import { Column, Inline } from '../../../components/Flex';
 import { useAfterPaint } from '../../../state/afterPaint';
@@ -28,8 +29,9 @@ export function BadgeEditor({ value, onChange, onNumberDone, error }: Props): Re
   // A tile is painted before the kinds that it brings.
   const offersSigned = useAfterPaint(value.signed);
   const offersEdges = useAfterPaint(value.sprayedEdges);
-  const change = (fields: Partial<Badges>): void =>
-    onChange({ ...badgesOf(value), ...fields }, fields);
+  const change = useLatestCallback((fields: Partial<Badges>): void =>
+    onChange({ ...badgesOf(value), ...fields }, fields),
+  );
   return (
     <Column>
       <Inline wrap role="group" aria-label={t('badges.title')}>

@@ -1,5 +1,5 @@
 import { type Badges, EDGE_KINDS, SIGNED_KINDS } from '@bookbox/schemas';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceBox } from '../../../components/fields/ChoiceBox';
 
@@ -9,7 +9,10 @@ interface Props<Field extends 'signedKind' | 'edgeKind'> {
   onChange(fields: Pick<Badges, Field>): void;
 }
 
-export function SignedKindChoice({ value, onChange }: Props<'signedKind'>): ReactElement {
+export const SignedKindChoice = memo(function SignedKindChoice({
+  value,
+  onChange,
+}: Props<'signedKind'>): ReactElement {
   const { t } = useTranslation('library');
   return (
     <ChoiceBox
@@ -22,9 +25,12 @@ export function SignedKindChoice({ value, onChange }: Props<'signedKind'>): Reac
       onChange={(kind) => onChange({ signedKind: kind === value ? null : kind })}
     />
   );
-}
+});
 
-export function EdgeKindChoice({ value, onChange }: Props<'edgeKind'>): ReactElement {
+export const EdgeKindChoice = memo(function EdgeKindChoice({
+  value,
+  onChange,
+}: Props<'edgeKind'>): ReactElement {
   const { t } = useTranslation('library');
   return (
     <ChoiceBox
@@ -34,4 +40,4 @@ export function EdgeKindChoice({ value, onChange }: Props<'edgeKind'>): ReactEle
       onChange={(kind) => onChange({ edgeKind: kind === value ? null : kind })}
     />
   );
-}
+});

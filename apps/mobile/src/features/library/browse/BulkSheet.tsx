@@ -56,6 +56,7 @@ export function BulkSheet({
 
   return (
     <Sheet
+      long
       title={t('select.sheet', { count: copies.length })}
       onClose={onClose}
       footer={<Action kind="main" label={t('common:save')} {...save} />}

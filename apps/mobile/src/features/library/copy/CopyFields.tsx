@@ -1,6 +1,6 @@
 import type { CopyFormInput } from '@bookbox/rules';
 import { type Badges, copySchema } from '@bookbox/schemas';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChoice, FormText, FormTick } from '../../../components/fields/formFields';
@@ -12,8 +12,7 @@ import { SeriesFields } from './SeriesFields';
 
 const WAYS = copySchema.shape.acquiredVia.unwrap().options;
 
-/** The warning goes under the fields that raise it, so that it never moves the one being typed in. */
-export function CopyFields({ warning }: { warning: ReactNode }): ReactElement {
+const WhichBook = memo(function WhichBook(): ReactElement {
   const { t } = useTranslation('library');
   const { control, getValues, setValue } = useFormContext<CopyFormInput>();
   return (
@@ -42,7 +41,15 @@ export function CopyFields({ warning }: { warning: ReactNode }): ReactElement {
           />
         )}
       />
-      {warning}
+    </>
+  );
+});
+
+const AboutTheCopy = memo(function AboutTheCopy(): ReactElement {
+  const { t } = useTranslation('library');
+  const { control } = useFormContext<CopyFormInput>();
+  return (
+    <>
       <Part title={t('badges.title')}>
         <Controller
           control={control}
@@ -72,6 +79,17 @@ export function CopyFields({ warning }: { warning: ReactNode }): ReactElement {
         choices={WAYS.map((value) => ({ value, label: t(`form.via.${value}`) }))}
       />
       <FormTick name="read" label={t('read')} />
+    </>
+  );
+});
+
+/** The warning goes under the fields that raise it, so that it never moves the one being typed in. */
+export function CopyFields({ warning }: { warning: ReactNode }): ReactElement {
+  return (
+    <>
+      <WhichBook />
+      {warning}
+      <AboutTheCopy />
     </>
   );
 }

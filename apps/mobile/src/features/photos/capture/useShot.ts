@@ -6,6 +6,7 @@ import { errorMessage } from '../../../api/http';
 import { jpegDataUri } from '../../../api/photos/images';
 import { encodeJpeg } from '../../../platform/photos/pictures';
 import { pixelWork } from '../../../platform/photos/pixelWork';
+import { afterPaint } from '../../../state/afterPaint';
 import { savePhoto } from '../photoEdits';
 import { asFractions, boundsOf, type Framing, guideCorners, sourceCorners } from './framing';
 
@@ -81,6 +82,8 @@ export function useShot(copyId: string, face: Face): ShotState {
         (error) => t('errors.notSaved', { reason: errorMessage(error) }),
         async () => {
           if (!shot) return;
+          // Handing over the pixels would hold up the busy look.
+          await new Promise<void>(afterPaint);
           const corners = sourceCorners(shot.framing, shot.picture);
           const image = await pixelWork.straighten(shot.picture, corners, PHOTO_SIDES.full);
           if (!(await savePhoto({ copyId, face }, image, boundsOf(corners)))) return;

@@ -7,8 +7,9 @@ import {
   TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAfterPaint } from '../state/afterPaint';
 
 interface StackProps {
   children: ReactNode;
@@ -19,14 +20,14 @@ interface TabsProps extends StackProps {
   tabBar(props: Pick<BottomTabBarProps, 'state' | 'insets'> & { navigation: unknown }): ReactNode;
 }
 
-/** Drawn from its first showing on. See `.scene` in assets/web.css. */
-function Scene({ showing, children }: PropsWithChildren<{ showing: boolean }>): ReactNode {
-  const [hasShown, setHasShown] = useState(showing);
-  if (showing && !hasShown) setHasShown(true);
+/** Drawn from its first showing on, even once its route has gone. See assets/web.css. */
+function Scene({ showing, content }: { showing: boolean; content: ReactNode }): ReactNode {
+  const [drawn, draw] = useState(showing && content);
+  if (content && content !== drawn && (showing || drawn)) draw(content);
   return (
-    hasShown && (
+    drawn && (
       <div className="plain-view scene" aria-hidden={!showing}>
-        {children}
+        {drawn}
       </div>
     )
   );
@@ -38,12 +39,14 @@ interface ScenesProps {
 }
 
 function Scenes({ state, descriptors }: ScenesProps): ReactElement {
+  const showing = state.routes[state.index]?.key;
+  // A closed screen is hidden at once, and taken apart once the one under it is painted.
+  const before = useAfterPaint(state.routes);
+  const keys = new Set([...before, ...state.routes].map(({ key }) => key));
   return (
     <div className="scenes">
-      {state.routes.map(({ key }, index) => (
-        <Scene key={key} showing={index === state.index}>
-          {descriptors[key]?.render()}
-        </Scene>
+      {[...keys].map((key) => (
+        <Scene key={key} showing={key === showing} content={descriptors[key]?.render()} />
       ))}
     </div>
   );
