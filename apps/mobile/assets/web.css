@@ -86,6 +86,8 @@ body {
   overflow: clip;
 }
 :where(.plain-button) {
+  /* With a paint layer of its own, the pressed look needs no layout and no painting. */
+  isolation: isolate;
   touch-action: manipulation;
   -webkit-user-select: none;
   user-select: none;

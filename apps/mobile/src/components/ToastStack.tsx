@@ -11,7 +11,7 @@ import { Column } from './Flex';
 import { Panel } from './Panel';
 import { Txt } from './Txt';
 
-function ToastCard({ message }: { message: ToastMessage }): ReactElement {
+const ToastCard = memo(function ToastCard({ message }: { message: ToastMessage }): ReactElement {
   const { t } = useTranslation();
   const { text, tone, undo } = message;
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
@@ -28,7 +28,7 @@ function ToastCard({ message }: { message: ToastMessage }): ReactElement {
       <IconAction kind="quiet" icon={X} label={t('close')} onPress={() => removeToast(message)} />
     </Panel>
   );
-}
+});
 
 function Messages(): ReactElement | null {
   // The change that a toast reports is painted first.

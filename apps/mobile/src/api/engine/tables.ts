@@ -60,6 +60,10 @@ class Layers {
     return this.unread.some(({ rows = [] }) => !Array.isArray(rows));
   }
 
+  count(): number {
+    return this.unread.reduce((sum, { rows = [] }) => sum + rows.length, this.confirmed.size);
+  }
+
   readConfirmed(): Table {
     for (const { rows: held = [], deleted = [] } of this.unread) {
       const rows = rowsOf(held);
@@ -157,8 +161,9 @@ export class LayeredTables {
     return this.shown;
   }
 
+  /** Rows that are still text count as new, so it can be too high. */
   confirmedCount(): number {
-    return [...this.kinds.values()].reduce((sum, layers) => sum + layers.readConfirmed().size, 0);
+    return [...this.kinds.values()].reduce((sum, layers) => sum + layers.count(), 0);
   }
 
   snapshot(): Delta {

@@ -1,4 +1,4 @@
-import { BADGE_KINDS, badgesOf, hasBadge, switchBadge } from '@bookbox/rules';
+import { BADGE_KINDS, type BadgeKind, badgesOf, hasBadge, switchBadge } from '@bookbox/rules';
 import { type Badges, numberingSchema } from '@bookbox/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,16 +32,14 @@ export function BadgeEditor({ value, onChange, onNumberDone, error }: Props): Re
   const change = useLatestCallback((fields: Partial<Badges>): void =>
     onChange({ ...badgesOf(value), ...fields }, fields),
   );
+  const flip = useLatestCallback((kind: BadgeKind) =>
+    change(switchBadge(kind, !hasBadge(value, kind))),
+  );
   return (
     <Column>
       <Inline wrap role="group" aria-label={t('badges.title')}>
         {BADGE_KINDS.map((kind) => (
-          <BadgeSwitch
-            key={kind}
-            kind={kind}
-            on={hasBadge(value, kind)}
-            onPress={() => change(switchBadge(kind, !hasBadge(value, kind)))}
-          />
+          <BadgeSwitch key={kind} kind={kind} on={hasBadge(value, kind)} onPress={flip} />
         ))}
       </Inline>
       {value.signed && offersSigned && (

@@ -2,11 +2,12 @@ import { badgeColours, corners, space } from '@bookbox/design';
 import type { BadgeKind } from '@bookbox/rules';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Touch } from '../../../components/Touch';
 import { Txt } from '../../../components/Txt';
+import { PlainView } from '../../../platform/plainViews';
 import { usePalette } from '../../../theme/palette';
 import { BADGE_LOOKS } from './badgeLooks';
 
@@ -15,11 +16,16 @@ interface Props {
   /** `mixed` when only some of several copies have the badge. */
   on: boolean | 'mixed';
   detail?: string;
-  onPress(): void;
+  onPress(kind: BadgeKind): void;
 }
 
 /** One badge as a tile that a tap switches. It takes the badge's colour, and a tick, while on. */
-export function BadgeSwitch({ kind, on, detail, onPress }: Props): ReactElement {
+export const BadgeSwitch = memo(function BadgeSwitch({
+  kind,
+  on,
+  detail,
+  onPress,
+}: Props): ReactElement {
   const { t } = useTranslation('library');
   const palette = usePalette();
   const { icon: Icon, colour } = BADGE_LOOKS[kind];
@@ -30,20 +36,25 @@ export function BadgeSwitch({ kind, on, detail, onPress }: Props): ReactElement 
     borderColor: on ? colour : palette.line,
   };
   return (
-    <Touch role="checkbox" aria-checked={on} onPress={onPress} style={[styles.tile, paint]}>
+    <Touch
+      role="checkbox"
+      aria-checked={on}
+      onPress={() => onPress(kind)}
+      style={[styles.tile, paint]}
+    >
       <Icon size={22} color={color} aria-hidden />
       <Txt type="smallStrong" centred style={{ color }}>
         {t(`badges.${kind}`)}
       </Txt>
       {detail ? <Txt type="caption">{detail}</Txt> : null}
       {on ? (
-        <View style={styles.mark}>
+        <PlainView style={styles.mark}>
           <Mark size={14} color={color} strokeWidth={3} aria-hidden />
-        </View>
+        </PlainView>
       ) : null}
     </Touch>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {
