@@ -10,6 +10,7 @@ import { themed } from '../theme/palette';
 import { IconAction } from './Action';
 import { Inline } from './Flex';
 import { Txt } from './Txt';
+import { WhileFocused } from './WhileFocused';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -20,34 +21,36 @@ interface Props extends PropsWithChildren {
   onClose(): void;
 }
 
-/** A bottom sheet, open for as long as it is rendered. */
+/** A bottom sheet, open for as long as it is rendered and its screen is in view. */
 export function Sheet({ title, long, footer, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isFilled = useAfterPaint(true, !long);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <AboveKeyboard style={[styles.veil, { paddingTop: top + space.xxl }]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <PlainView style={[styles.sheet, { paddingBottom: bottom }]}>
-          <Inline spread style={styles.header}>
-            <Txt type="heading" role="heading" aria-level={2}>
-              {title}
-            </Txt>
-            <IconAction kind="quiet" icon={X} label={t('close')} onPress={onClose} />
-          </Inline>
-          <PlainScroll contentStyle={styles.content}>{isFilled && children}</PlainScroll>
-          {footer ? <PlainView style={styles.content}>{footer}</PlainView> : null}
-        </PlainView>
-      </AboveKeyboard>
-    </Modal>
+    <WhileFocused>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={title}
+        onRequestClose={onClose}
+      >
+        <AboveKeyboard style={[styles.veil, { paddingTop: top + space.xxl }]}>
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <PlainView style={[styles.sheet, { paddingBottom: bottom }]}>
+            <Inline spread style={styles.header}>
+              <Txt type="heading" role="heading" aria-level={2}>
+                {title}
+              </Txt>
+              <IconAction kind="quiet" icon={X} label={t('close')} onPress={onClose} />
+            </Inline>
+            <PlainScroll contentStyle={styles.content}>{isFilled && children}</PlainScroll>
+            {footer ? <PlainView style={styles.content}>{footer}</PlainView> : null}
+          </PlainView>
+        </AboveKeyboard>
+      </Modal>
+    </WhileFocused>
   );
 }
 

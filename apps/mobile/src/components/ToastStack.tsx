@@ -1,7 +1,6 @@
 import { space } from '@bookbox/design';
-import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { memo, useContext, useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useAfterPaint } from '../state/afterPaint';
@@ -10,6 +9,7 @@ import { Action, IconAction } from './Action';
 import { Column } from './Flex';
 import { Panel } from './Panel';
 import { Txt } from './Txt';
+import { WhileFocused } from './WhileFocused';
 
 const ToastCard = memo(function ToastCard({ message }: { message: ToastMessage }): ReactElement {
   const { t } = useTranslation();
@@ -43,13 +43,13 @@ function Messages(): ReactElement | null {
   );
 }
 
-function MessagesWhileFocused(): ReactElement | null {
-  return useIsFocused() ? <Messages /> : null;
-}
-
 /** Part of each page, so that toasts clear its footer, the tab bar and the keyboard. */
 export const ToastStack = memo(function ToastStack(): ReactElement {
-  return useContext(NavigationContext) ? <MessagesWhileFocused /> : <Messages />;
+  return (
+    <WhileFocused>
+      <Messages />
+    </WhileFocused>
+  );
 });
 
 const styles = StyleSheet.create({
