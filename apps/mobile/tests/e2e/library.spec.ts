@@ -35,6 +35,16 @@ test('the list shows the same badges as the grid, and is remembered', async ({ p
   await expect(page.getByRole('button', { name: 'Show as a grid' })).toBeVisible();
 });
 
+test('a book tapped straight after Select is ticked, not opened', async ({ page }) => {
+  await expect(page.getByTestId('book')).toHaveCount(4);
+  await page.getByRole('button', { name: 'Select', exact: true }).evaluate(async (select) => {
+    select.click();
+    await Promise.resolve();
+    document.querySelector('[data-testid="book"]').click();
+  });
+  await expect(page.getByRole('button', { name: 'Badges and shelves' })).toBeEnabled();
+});
+
 test('badges and shelves are set in bulk, and undone', async ({ page, stored }) => {
   await page.getByRole('button', { name: 'Select', exact: true }).click();
   await page.getByRole('button', { name: 'Select all' }).click();

@@ -2,9 +2,10 @@ import { space } from '@bookbox/design';
 import type { Book } from '@bookbox/rules';
 import { useNavigation } from '@react-navigation/native';
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Blank } from '../../components/Blank';
 import { Column } from '../../components/Flex';
 import { ScreenPage } from '../../components/ScreenPage';
@@ -32,7 +33,9 @@ export function LibraryScreen(): ReactElement {
   // Entering or leaving redraws every book, so it follows the bar. A tick is drawn at once.
   const last = useAfterPaint(selection.ids);
   const ticked = (last && selection.ids) ?? last;
-  const open = useCallback((id: string) => navigation.navigate('Copy', { id }), [navigation]);
+  const press = useLatestCallback((id: string) =>
+    selection.ids ? selection.toggle(id) : navigation.navigate('Copy', { id }),
+  );
 
   if (all.length === 0) {
     return (
@@ -67,7 +70,7 @@ export function LibraryScreen(): ReactElement {
           isGrid={isGrid}
           shown={shown}
           selection={ticked}
-          onPress={ticked ? selection.toggle : open}
+          onPress={press}
           onLongPress={selection.toggle}
           onSelect={selection.start}
         />
