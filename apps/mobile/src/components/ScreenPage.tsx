@@ -32,14 +32,15 @@ let hasOpenedOne = false;
  * A page opens with its header, and its content follows without holding up the next tap. The first
  * page answers no tap, so it is drawn whole.
  */
-function AfterOpening({ children }: PropsWithChildren): ReactNode {
+function useIsFilled(): boolean {
   const { isInView } = useContext(PresenceContext);
   useEffect(() => void (hasOpenedOne = true), []);
-  return useAfterPaint(true, !hasOpenedOne && isInView()) ? children : null;
+  return useAfterPaint(true, !hasOpenedOne && isInView());
 }
 
 export function ScreenPage({ fill, footer, children, ...header }: Props): ReactElement {
   const styles = useStyles();
+  const isFilled = useIsFilled();
   const { top, bottom, right, left } = useSafeAreaInsets();
   // On a tab, the tab bar or the rail has taken the bottom and left insets.
   const edges = header.tab ? {} : { paddingBottom: bottom, paddingLeft: left };
@@ -49,14 +50,11 @@ export function ScreenPage({ fill, footer, children, ...header }: Props): ReactE
         <TitleBar {...header} />
         {useContext(PageBanner)}
         <PlainView style={styles.fill}>
-          <AfterOpening>
-            {fill ? children : <PlainScroll contentStyle={styles.content}>{children}</PlainScroll>}
-          </AfterOpening>
+          {isFilled &&
+            (fill ? children : <PlainScroll contentStyle={styles.content}>{children}</PlainScroll>)}
           <ToastStack />
         </PlainView>
-        <AfterOpening>
-          {footer ? <PlainView style={styles.footer}>{footer}</PlainView> : null}
-        </AfterOpening>
+        {isFilled && footer ? <PlainView style={styles.footer}>{footer}</PlainView> : null}
       </AboveKeyboard>
     </PlainView>
   );
