@@ -1,4 +1,5 @@
 import type { CycleRecord, Plan, Subscription } from '@bookbox/schemas';
+import { compareKeys } from '../library/names';
 import type { Clock } from '../time/zones';
 import { boxState, type BoxState } from './boxState';
 
@@ -18,7 +19,7 @@ const urgency = (box: BoxState): number => box.toDecide?.cycle.closesAt ?? Numbe
 
 function byUrgency(a: BoxState, b: BoxState): number {
   const [first, second] = [a.subscription.name, b.subscription.name];
-  return urgency(a) - urgency(b) || (first < second ? -1 : Number(first > second));
+  return urgency(a) - urgency(b) || compareKeys(first, second);
 }
 
 const sameItems = <Item>(a: readonly Item[], b: readonly Item[]): boolean =>
